@@ -1,0 +1,31 @@
+const UNCOMPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  'standard-navigation',
+  'lucide-react-native',
+  'immer',
+  'react-redux',
+  '@reduxjs',
+  'make-plural',
+];
+
+/** Every test under src runs on both presets, unless it is named *.ios.test or *.android.test. */
+const project = (platform, otherPlatform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src'],
+  testMatch: ['**/*.test.ts?(x)'],
+  testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.`],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@(assets|modules)/(.*)$': '<rootDir>/$1/$2',
+  },
+});
+
+module.exports = {
+  projects: [project('ios', 'android'), project('android', 'ios')],
+  testTimeout: 120_000,
+};
