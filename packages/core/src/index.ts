@@ -3,4 +3,5 @@ export { scale } from './dosing/scale';
 export { parseAmount } from './input/parseAmount';
 export type { RatedBrew, Rating, Recipe } from './model/recipe';
 export { reminderOffsets } from './steep/reminderOffsets';
+export { adjust } from './taste/adjust';
 export { searchKey } from './text/searchKey';
