@@ -1,0 +1,1 @@
+export type CommunityEvent = { type: 'moderation' } | { type: 'report' };

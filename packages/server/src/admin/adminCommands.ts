@@ -1,0 +1,4 @@
+import { moderatorCommands } from '../accounts/moderatorCommands';
+import { placeCommands } from '../places/placeCommands';
+
+export const adminCommands = [...moderatorCommands, ...placeCommands];

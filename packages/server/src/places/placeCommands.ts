@@ -1,0 +1,3 @@
+import type { AdminCommand } from '../admin/adminCommand';
+
+export const placeCommands: AdminCommand[] = [];
