@@ -58,6 +58,7 @@ CREATE TABLE "sync_records" (
 	"parent_id" uuid,
 	"version" bigint NOT NULL,
 	"record" json NOT NULL,
+	"restamped_from" json,
 	CONSTRAINT "sync_records_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint

@@ -1,6 +1,7 @@
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
 import fastify, { type FastifyInstance } from 'fastify';
 import {
   jsonSchemaTransform,
@@ -10,6 +11,7 @@ import {
 
 import { API_BASE } from '@tea/core/api/contract';
 import { createAuthenticator, type Authenticator, type User } from './accounts/createAuthenticator';
+import { PROVIDER_ADDRESSES, type ProviderAddresses } from './accounts/providerAddresses';
 import type { Database, Db } from './database/database';
 import { api } from './http/api';
 import { logSerializers } from './http/logSerializers';
@@ -32,18 +34,21 @@ declare module 'fastify' {
 }
 
 const MAX_REQUEST_BYTES = 1024 * 1024;
+const MAX_SOCKET_MESSAGE_BYTES = 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
 
 export type AppOptions = {
   settings: Settings;
   database: Database;
   webRoot?: string;
+  providers?: ProviderAddresses;
   logStream?: { write(line: string): void };
 };
 
 /** The whole server, not yet listening. Whoever opened the database closes it. */
 export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
-  const { settings, database, webRoot = packageFiles.web, logStream } = options;
+  const { settings, database, logStream } = options;
+  const { webRoot = packageFiles.web, providers = PROVIDER_ADDRESSES } = options;
   const app = fastify({
     logger: { level: settings.LOG_LEVEL, serializers: logSerializers, stream: logStream },
     bodyLimit: MAX_REQUEST_BYTES,
@@ -63,6 +68,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   await app.register(helmet, securityHeaders(settings));
   if (settings.CORS_ORIGIN)
     await app.register(cors, { origin: settings.CORS_ORIGIN, methods: '*' });
+  await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
@@ -72,7 +78,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     transform: jsonSchemaTransform,
   });
 
-  await app.register(api, { prefix: API_BASE });
+  await app.register(api, { prefix: API_BASE, listen: database.listen, providers });
   await app.register(appLinks);
   await app.register(webApp, { root: webRoot });
   return app;

@@ -1,5 +1,4 @@
-import { join } from 'node:path';
-
+import { outboxOf } from './mail/createMailer';
 import type { Settings } from './settings';
 import { startServer } from './startServer';
 
@@ -15,7 +14,7 @@ export async function serve(settings: Settings) {
 
   console.log(`Tea Brewing Companion is at ${server.url}`);
   if (!settings.SMTP_URL) {
-    const outbox = join(settings.TEA_DATA_DIR, 'outbox');
+    const outbox = outboxOf(settings.TEA_DATA_DIR);
     console.log(`SMTP_URL is not set, so sign-in codes are written to ${outbox}`);
   }
   return server;

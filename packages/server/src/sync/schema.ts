@@ -25,6 +25,8 @@ export const syncRecords = pgTable(
     parentId: uuid(),
     version: bigint({ mode: 'number' }).notNull(),
     record: json().$type<AnyRecord>().notNull(),
+    /** The latest stamps that were too far ahead, by which a repeated push is known. */
+    restampedFrom: json().$type<number[]>(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),
