@@ -4,4 +4,5 @@ export { parseAmount } from './input/parseAmount';
 export type { RatedBrew, Rating, Recipe } from './model/recipe';
 export { reminderOffsets } from './steep/reminderOffsets';
 export { adjust } from './taste/adjust';
+export { suggest } from './taste/suggest';
 export { searchKey } from './text/searchKey';

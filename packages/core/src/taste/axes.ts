@@ -3,7 +3,8 @@ import type { Rating, Recipe } from '../model/recipe';
 /** The three things that a rating can move. Each is adjusted and learned apart from the others. */
 export const AXES = ['teaGPerL', 'sugarGPerL', 'steepSec'] as const;
 export type Axis = (typeof AXES)[number];
-export type AmountAxis = Exclude<Axis, 'steepSec'>;
+export const AMOUNT_AXES = ['teaGPerL', 'sugarGPerL'] as const;
+export type AmountAxis = (typeof AMOUNT_AXES)[number];
 
 /** What a cup asks for on one axis: less, no change, or more. */
 export type Ask = -1 | 0 | 1;
@@ -15,6 +16,9 @@ export const COMPLAINTS = {
 } as const satisfies Record<Axis, { less: Rating; more: Rating }>;
 
 export type Complaint = (typeof COMPLAINTS)[Axis]['less' | 'more'];
+
+export const complaintOf = (axis: Axis, ask: -1 | 1): Complaint =>
+  COMPLAINTS[axis][ask < 0 ? 'less' : 'more'];
 
 export const isComplaint = (rating: Rating): rating is Complaint =>
   rating !== 'balanced' && rating !== 'justRight';
