@@ -1,3 +1,7 @@
+const { readdirSync } = require('node:fs');
+
+const TESTING = `${__dirname}/src/redux/services/testing`;
+
 const UNCOMPILED = [
   '(jest-)?react-native',
   '@react-native',
@@ -17,6 +21,10 @@ const project = (platform, otherPlatform) => ({
   roots: ['<rootDir>/src'],
   testMatch: ['**/*.test.ts?(x)'],
   testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.`],
+  // Each setup file fakes one part of the phone, at the native boundary.
+  setupFilesAfterEnv: readdirSync(TESTING)
+    .filter((name) => name.startsWith('setup'))
+    .map((name) => `${TESTING}/${name}`),
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
   moduleNameMapper: {

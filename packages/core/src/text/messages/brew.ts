@@ -1,0 +1,116 @@
+import { defineMessages } from '../defineMessages';
+
+export const brewText = defineMessages('brew', {
+  title: {
+    en: 'What shall we brew today?',
+    msa: { neutral: 'ماذا نحضّر اليوم؟', woman: 'ماذا تحضّرين اليوم؟', man: 'ماذا تحضّر اليوم؟' },
+    ae: { neutral: 'شو نسوّي اليوم؟', woman: 'شو تبين تسوّين اليوم؟', man: 'شو تبا تسوّي اليوم؟' },
+    gulf: {
+      neutral: 'شنو نسوّي اليوم؟',
+      woman: 'شنو تبين تسوّين اليوم؟',
+      man: 'شنو تبي تسوّي اليوم؟',
+    },
+  },
+  emptyTitle: {
+    en: 'The pot is waiting',
+    msa: 'الإبريق في الانتظار',
+    ae: { neutral: 'الغوري يتريّانا', woman: 'الغوري يتريّاج', man: 'الغوري يتريّاك' },
+    gulf: { neutral: 'الإبريق ينتظرنا', woman: 'الإبريق ينتظرج', man: 'الإبريق ينتظرك' },
+  },
+  emptyBody: {
+    en: 'We note a dose once, and it is worked out for any amount of water.',
+    msa: 'نسجّل المقدار مرة واحدة، فيُحسب الشاي والسكر لأي كمية من الماء.',
+    ae: 'نكتب الوزنة مرة وحدة، وعقب ينحسب الچاي والشكر على قدّ الماي.',
+    gulf: 'نكتب الوزنة مرة وحدة، وبعدين ينحسب الشاهي والسكر على قدّ الماي.',
+  },
+  addFirstTea: {
+    en: 'Add your first tea',
+    msa: { neutral: 'إضافة أول شاي', woman: 'أضيفي شايك الأول', man: 'أضف شايك الأول' },
+    ae: { neutral: 'نضيف أول چاي', woman: 'ضيفي أول چاي عندج', man: 'ضيف أول چاي عندك' },
+    gulf: { neutral: 'نضيف أول شاهي', woman: 'ضيفي أول شاهي عندج', man: 'ضيف أول شاهي عندك' },
+  },
+  water: { en: 'Water (ml)', msa: 'الماء (مل)', ae: 'الماي (مل)', gulf: 'الماي (مل)' },
+  lessWater: {
+    en: '{amount} ml less water',
+    msa: 'إنقاص الماء {amount} مل',
+    ae: 'ننقّص الماي {amount} مل',
+    gulf: 'ننقّص الماي {amount} مل',
+  },
+  moreWater: {
+    en: '{amount} ml more water',
+    msa: 'زيادة الماء {amount} مل',
+    ae: 'نزيد الماي {amount} مل',
+    gulf: 'نزيد الماي {amount} مل',
+  },
+  serves: {
+    en: '{count} istikanas',
+    msa: {
+      zero: 'أقل من استكانة',
+      one: 'استكانة واحدة',
+      two: 'استكانتان',
+      few: '{count} استكانات',
+      many: '{count} استكانة',
+      other: '{count} استكانة',
+    },
+    ae: {
+      zero: 'أقل من استكانة',
+      one: 'استكانة وحدة',
+      two: 'استكانتين',
+      few: '{count} استكانات',
+      many: '{count} استكانة',
+      other: '{count} استكانة',
+    },
+    gulf: {
+      zero: 'أقل من استكانة',
+      one: 'استكانة وحدة',
+      two: 'استكانتين',
+      few: '{count} استكانات',
+      many: '{count} استكانة',
+      other: '{count} استكانة',
+    },
+  },
+  guided: { en: 'Step by step', msa: 'خطوة بخطوة', ae: 'حبّة حبّة، بالخطوات', gulf: 'خطوة خطوة' },
+  forGuests: { en: 'For guests', msa: 'للضيوف', ae: 'حق الخطّار', gulf: 'حق الضيوف' },
+  forGuestsHint: {
+    en: 'It is logged, and the dose learns nothing from it',
+    msa: 'يُسجَّل ولا يغيّر مقداري',
+    ae: 'يتسجّل وما يغيّر وزنتي',
+    gulf: 'يتسجّل وما يغيّر وزنتي',
+  },
+  start: {
+    en: 'Start the steep',
+    msa: { neutral: 'بدء النقع', woman: 'ابدئي النقع', man: 'ابدأ النقع' },
+    ae: { neutral: 'يلا نخدّره', woman: 'يلا خدّريه', man: 'يلا خدّره' },
+    gulf: { neutral: 'يلا نخدّر الشاهي', woman: 'خدّري الشاهي', man: 'خدّر الشاهي' },
+  },
+  startGuide: {
+    en: 'Start the steps',
+    msa: { neutral: 'بدء الخطوات', woman: 'ابدئي الخطوات', man: 'ابدأ الخطوات' },
+    ae: { neutral: 'يلا نبدا', woman: 'يلا ابدي', man: 'يلا ابدا' },
+    gulf: { neutral: 'يلا نبدا', woman: 'يلا ابدي', man: 'يلا ابدا' },
+  },
+  secondSteepTitle: {
+    en: 'A pot is already steeping',
+    msa: 'هناك إبريق يُنقع الآن',
+    ae: 'في غوري يالس يخدر الحين',
+    gulf: 'في إبريق قاعد يخدر الحين',
+  },
+  secondSteepBody: {
+    en: 'Starting a new one cancels its timer.',
+    msa: 'بدء إبريق جديد يلغي مؤقّته.',
+    ae: 'إذا بدينا واحد يديد، بينلغي مؤقّته.',
+    gulf: 'إذا بدينا واحد جديد، بينلغي مؤقّته.',
+  },
+  secondSteepConfirm: {
+    en: 'Start the new one',
+    msa: 'بدء الجديد',
+    ae: 'نبدا اليديد',
+    gulf: 'نبدا الجديد',
+  },
+  secondSteepDismiss: {
+    en: 'Keep the current one',
+    msa: 'إبقاء الحالي',
+    ae: 'نخلّي الأولي',
+    gulf: 'نخلّي الأول',
+  },
+});

@@ -1,0 +1,103 @@
+import { defineMessages } from '../defineMessages';
+
+export const doseFormText = defineMessages('doseForm', {
+  newTea: { en: 'New tea', msa: 'شاي جديد', ae: 'چاي يديد', gulf: 'شاهي جديد' },
+  newDose: { en: 'Another dose', msa: 'مقدار آخر', ae: 'وزنة ثانية', gulf: 'وزنة ثانية' },
+  editDose: { en: 'Edit the dose', msa: 'تعديل المقدار', ae: 'تعديل الوزنة', gulf: 'تعديل الوزنة' },
+  starters: {
+    en: 'Starter recipes',
+    msa: 'وصفات للبداية',
+    ae: 'وزنات نبدا بها',
+    gulf: 'وزنات نبدا فيها',
+  },
+  startersHint: {
+    en: 'Only starting points; ratings tune them to your taste.',
+    msa: 'نقاط بداية فقط، والتقييم يضبطها على ذوقك.',
+    ae: {
+      neutral: 'هذي بداية بس، وعقب نضبطها على المزاج.',
+      woman: 'هذي بداية بس، وعقب نضبطها على مزاجج.',
+      man: 'هذي بداية بس، وعقب نضبطها على مزاجك.',
+    },
+    gulf: {
+      neutral: 'هذي بداية بس، وبعدين نضبطها على المزاج.',
+      woman: 'هذي بداية بس، وبعدين نضبطها على ذوقج.',
+      man: 'هذي بداية بس، وبعدين نضبطها على ذوقك.',
+    },
+  },
+  gulfRed: { en: 'Gulf red tea', msa: 'شاي أحمر', ae: 'چاي حمر', gulf: 'شاهي أحمر' },
+  karak: { en: 'Karak', msa: 'كرك', ae: 'كرك', gulf: 'كرك' },
+  sulaimani: { en: 'Sulaimani', msa: 'سليماني', ae: 'سليماني', gulf: 'سليماني' },
+  mint: { en: 'Mint tea', msa: 'نعناع', ae: 'نعناع', gulf: 'نعناع' },
+  green: { en: 'Green tea', msa: 'شاي أخضر', ae: 'چاي خضر', gulf: 'شاهي أخضر' },
+  brandExample: {
+    en: 'The name on the box',
+    msa: 'الاسم المكتوب على العلبة',
+    ae: 'الاسم اللي على القوطي',
+    gulf: 'الاسم اللي على العلبة',
+  },
+  typeExample: {
+    en: 'Such as: red, karak',
+    msa: 'مثل: أحمر، كرك',
+    ae: 'مثل: حمر، كرك',
+    gulf: 'مثل: أحمر، كرك',
+  },
+  amounts: { en: 'How much I use', msa: 'الكميات التي أستعملها', ae: 'كم أحطّ', gulf: 'شكثر أحطّ' },
+  amountsHint: {
+    en: 'For a litre, or for any other amount of water.',
+    msa: 'للتر واحد، أو لأي كمية أخرى من الماء ونحسب نحن مقدار اللتر.',
+    ae: 'حق لتر، أو حق أي كمية ماي ونحن نحسب وزنة اللتر.',
+    gulf: 'حق لتر، أو حق أي كمية ماي وإحنا نحسب وزنة اللتر.',
+  },
+  tea: { en: 'Tea (g)', msa: 'الشاي (غ)', ae: 'الچاي (غ)', gulf: 'الشاهي (غ)' },
+  sugar: { en: 'Sugar (g)', msa: 'السكر (غ)', ae: 'الشكر (غ)', gulf: 'السكر (غ)' },
+  water: {
+    en: 'For this much water (ml)',
+    msa: 'لكمية ماء (مل)',
+    ae: 'على ماي (مل)',
+    gulf: 'على ماي (مل)',
+  },
+  milk: {
+    en: 'Milk, if any (ml)',
+    msa: 'الحليب إن وُجد (مل)',
+    ae: 'الحليب، لو في (مل)',
+    gulf: 'الحليب، إذا في (مل)',
+  },
+  steep: { en: 'Steep time', msa: 'مدة النقع', ae: 'كم يخدر', gulf: 'مدة الخدرة' },
+  minutes: { en: 'Minutes', msa: 'الدقائق', ae: 'الدقايق', gulf: 'الدقايق' },
+  seconds: { en: 'Seconds', msa: 'الثواني', ae: 'الثواني', gulf: 'الثواني' },
+  milkMinutes: {
+    en: 'Milk goes in this many minutes before the end',
+    msa: 'يُضاف الحليب قبل النهاية بـ (دقائق)',
+    ae: 'الحليب ينحطّ قبل الآخر بكم دقيقة؟',
+    gulf: 'الحليب ينحطّ قبل النهاية بكم دقيقة؟',
+  },
+  label: {
+    en: 'Dose name (optional)',
+    msa: 'اسم المقدار (اختياري)',
+    ae: 'اسم الوزنة (مب لازم)',
+    gulf: 'اسم الوزنة (مو لازم)',
+  },
+  labelExample: {
+    en: 'Such as: morning',
+    msa: 'مثل: شاي الصباح',
+    ae: 'مثل: چاي الريوق',
+    gulf: 'مثل: شاهي الصبح',
+  },
+  note: {
+    en: 'Private note (optional)',
+    msa: 'ملاحظة خاصة (اختيارية)',
+    ae: 'ملاحظة لي أنا (مب لازم)',
+    gulf: 'ملاحظة لي أنا (مو لازم)',
+  },
+  typesLimit: {
+    en: 'The free plan’s types are used up. A new one needs Premium, or room made by deleting one.',
+    msa: 'اكتمل عدد الأنواع في الخطة المجانية. تتطلب إضافة نوع جديد الاشتراك المميّز أو حذف نوع.',
+    formal: true,
+  },
+  dosesLimit: {
+    en: 'The free plan’s doses for a type are used up. A new one needs Premium, or room made by deleting one.',
+    msa: 'اكتمل عدد مقادير النوع في الخطة المجانية. تتطلب إضافة مقدار جديد الاشتراك المميّز أو حذف مقدار.',
+    formal: true,
+  },
+  seePremium: { en: 'See Premium', msa: 'عرض الاشتراك المميّز', formal: true },
+});

@@ -1,0 +1,1 @@
+export { BrewScreen as default } from '@/components/brew/BrewScreen';

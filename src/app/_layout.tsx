@@ -1,0 +1,50 @@
+import { SplashScreen, Stack, type ErrorBoundaryProps } from 'expo-router';
+import { useEffect } from 'react';
+import { Provider } from 'react-redux';
+
+import { DEFAULT_VOICE } from '@tea/core/text/voice';
+import { AppFrame } from '@/components/shell/AppFrame';
+import { LaunchFault } from '@/components/shell/LaunchFault';
+import { NoticeToast } from '@/components/shell/NoticeToast';
+import { SteepWatcher } from '@/components/timer/SteepWatcher';
+import { useAppFonts } from '@/components/ui/useAppFonts';
+import { useLaunch } from '@/hooks/useLaunch';
+import { databaseFile } from '@/redux/services/database/databaseFile';
+
+void SplashScreen.preventAutoHideAsync();
+
+export default function RootLayout() {
+  const { outcome, retry } = useLaunch();
+  const ready = useAppFonts() && outcome !== undefined;
+
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <AppFrame>
+      {'store' in outcome ? (
+        <Provider store={outcome.store}>
+          <Stack screenOptions={{ headerShown: false }} />
+          <SteepWatcher />
+          <NoticeToast />
+        </Provider>
+      ) : (
+        <LaunchFault {...outcome} onRetry={retry} />
+      )}
+    </AppFrame>
+  );
+}
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+  return (
+    <AppFrame>
+      <LaunchFault
+        fault="crashed"
+        voice={DEFAULT_VOICE}
+        onRetry={() => databaseFile.reclaim().then(retry)}
+      />
+    </AppFrame>
+  );
+}

@@ -1,0 +1,1 @@
+export { MeasuresScreen as default } from '@/components/settings/MeasuresScreen';

@@ -1,0 +1,1 @@
+export { VesselsScreen as default } from '@/components/settings/VesselsScreen';

@@ -1,0 +1,1 @@
+export const SyncLine: () => null = () => null;

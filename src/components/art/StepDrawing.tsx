@@ -1,0 +1,3 @@
+import type { GuideStep } from '@tea/core/dosing/guideSteps';
+
+export const StepDrawing: (props: { step: GuideStep; size: number }) => null = () => null;

@@ -1,0 +1,1 @@
+export const TeaSetDrawing: (props: { size: number }) => null = () => null;

@@ -1,0 +1,3 @@
+import type { Tea } from '@tea/core/dosing/pot';
+
+export const ShareWithCommunity: (props: { tea: Tea }) => null = () => null;

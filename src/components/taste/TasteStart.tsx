@@ -1,0 +1,6 @@
+import type { Recipe } from '@tea/core/model/recipe';
+
+export const TasteStart: (props: {
+  recipe: Recipe;
+  onTake: (recipe: Recipe) => void;
+}) => null = () => null;

@@ -1,0 +1,1 @@
+export const SteepBar: () => null = () => null;

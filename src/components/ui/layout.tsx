@@ -1,0 +1,38 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { space } from './theme';
+
+type Props = ViewProps & { gap?: keyof typeof space; grow?: boolean };
+
+export function Column({ gap = 'md', grow, style, ...props }: Props) {
+  return <View {...props} style={[{ gap: space[gap] }, grow && styles.grow, style]} />;
+}
+
+export function Row({ gap = 'sm', style, ...props }: Props) {
+  return <Column {...props} gap={gap} style={[styles.row, style]} />;
+}
+
+export function Wrap({ style, ...props }: Props) {
+  return <Row {...props} style={[styles.wrap, style]} />;
+}
+
+/** Equal columns that stack when each would be narrower than `minWidth`. */
+export function Columns({ children, minWidth = 120 }: { children: ReactNode; minWidth?: number }) {
+  return (
+    <Wrap gap="md" style={styles.top}>
+      {Children.map(
+        children,
+        (child) => child && <View style={[styles.column, { flexBasis: minWidth }]}>{child}</View>,
+      )}
+    </Wrap>
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  top: { alignItems: 'flex-start' },
+  column: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,4 @@
+import { selectTranslator } from '@/redux/settingsSlice';
+import { useAppSelector } from './store';
+
+export const useText = () => useAppSelector(selectTranslator);

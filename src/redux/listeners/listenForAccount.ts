@@ -1,0 +1,3 @@
+import type { StartListening } from '../store';
+
+export const listenForAccount: (listen: StartListening) => void = () => undefined;

@@ -1,0 +1,3 @@
+import type { StartListening } from '../store';
+
+export const listenForDevice: (listen: StartListening) => void = () => undefined;
