@@ -38,4 +38,7 @@ export const recipeFrom = (valueOf: (axis: Axis) => number): Recipe => ({
   steepSec: valueOf('steepSec'),
 });
 
-export const isSameRecipe = (a: Recipe, b: Recipe) => AXES.every((axis) => a[axis] === b[axis]);
+export const changedAxes = (before: Recipe, after: Recipe) =>
+  AXES.filter((axis) => before[axis] !== after[axis]);
+
+export const isSameRecipe = (a: Recipe, b: Recipe) => changedAxes(a, b).length === 0;
