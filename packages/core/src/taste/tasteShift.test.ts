@@ -7,9 +7,9 @@ const stronger = { history: [brew(['light'])], dose: { ...red, teaGPerL: 12.1 } 
 
 it('carries what ratings taught to a new tea, and leaves the rest', () => {
   const shift = tasteShift([stronger, { history: [], dose: red }]);
-  expect(shifted(20, shift, 'teaGPerL')).toBe(24.2);
-  expect(shifted(33.33, shift, 'sugarGPerL')).toBe(33.33);
-  expect(shifted(59, shift, 'teaGPerL')).toBe(60);
+  const karak = { teaGPerL: 20, sugarGPerL: 33.33, steepSec: 600 };
+  expect(shifted(karak, shift)).toEqual({ ...karak, teaGPerL: 24.2 });
+  expect(shifted({ ...karak, teaGPerL: 59 }, shift).teaGPerL).toBe(60);
 });
 
 it('is tempered by a tea that was right as it came', () => {

@@ -1,6 +1,6 @@
 import { clamp, RANGES } from '../model/ranges';
 import type { RatedBrew, Recipe } from '../model/recipe';
-import type { AmountAxis } from './axes';
+import { recipeFrom, type AmountAxis } from './axes';
 import { cupOf, isAlike, wasEditedAfter } from './cups';
 import { roundAmount } from './roundAmount';
 
@@ -37,7 +37,9 @@ export function tasteShift(journeys: Journey[]): TasteShift | null {
   return shift.teaGPerL === 1 && shift.sugarGPerL === 1 ? null : shift;
 }
 
-export function shifted(gramsPerLitre: number, shift: TasteShift, axis: AmountAxis) {
-  if (shift[axis] === 1) return gramsPerLitre;
-  return clamp(roundAmount(gramsPerLitre * shift[axis]), RANGES[axis]);
-}
+export const shifted = (recipe: Recipe, shift: TasteShift) =>
+  recipeFrom((axis) =>
+    axis === 'steepSec' || shift[axis] === 1
+      ? recipe[axis]
+      : clamp(roundAmount(recipe[axis] * shift[axis]), RANGES[axis]),
+  );
