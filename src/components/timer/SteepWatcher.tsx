@@ -1,1 +1,38 @@
-export const SteepWatcher: () => null = () => null;
+import { router, useGlobalSearchParams, usePathname } from 'expo-router';
+import { useEffect, useRef } from 'react';
+
+import { useAppSelector } from '@/hooks/store';
+import { selectSteep } from '@/redux/steepSlice';
+
+const FLOURISH_MS = 1600;
+/** An end that is noticed later than this happened while nobody was watching. */
+const WATCHED_WITHIN_MS = 900;
+
+/** Opens Rate when the steep ends: in Timer's place, or over any other screen, which is kept. */
+export function SteepWatcher() {
+  const steep = useAppSelector(selectSteep);
+  const pathname = usePathname();
+  const { brewId: olderBrewId } = useGlobalSearchParams();
+  const done = steep?.phase === 'done' ? steep : undefined;
+  const endedAt = done?.endedAt;
+  const onTimer = pathname === '/timer';
+  const onRate = pathname === '/rate' && !olderBrewId;
+  // A ring that was stopped before this launch has had its Rate.
+  const handledEnd = useRef(done?.ringing ? undefined : endedAt);
+
+  useEffect(() => {
+    const isNew = handledEnd.current !== endedAt;
+    handledEnd.current = endedAt;
+    if (endedAt === undefined) return;
+    if (!onTimer) {
+      if (isNew && !onRate) router.push('/rate');
+    } else if (Date.now() - endedAt > WATCHED_WITHIN_MS) {
+      router.replace('/rate');
+    } else {
+      const flourish = setTimeout(() => router.replace('/rate'), FLOURISH_MS);
+      return () => clearTimeout(flourish);
+    }
+  }, [endedAt, onRate, onTimer]);
+
+  return null;
+}

@@ -1,0 +1,1 @@
+export const TimerAlerts: () => null = () => null;
