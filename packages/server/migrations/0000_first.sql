@@ -38,6 +38,68 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_issuer_subject_unique" UNIQUE("issuer","subject")
 );
 --> statement-breakpoint
+CREATE TABLE "brands" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"author_id" uuid,
+	"rejection_reason" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"name" text NOT NULL,
+	"name_key" text NOT NULL,
+	"search_text" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "shared_doses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"author_id" uuid,
+	"rejection_reason" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"type_id" uuid NOT NULL,
+	"recipe" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tea_types" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"author_id" uuid,
+	"rejection_reason" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"name" text NOT NULL,
+	"name_key" text NOT NULL,
+	"search_text" text NOT NULL,
+	"brand_id" uuid NOT NULL,
+	"merged_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"avg_rating" double precision,
+	"rating_count" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "type_ratings" (
+	"type_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"stars" integer NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "type_ratings_type_id_user_id_pk" PRIMARY KEY("type_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"user_id" uuid NOT NULL,
+	"blocked_user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "blocks_user_id_blocked_user_id_pk" PRIMARY KEY("user_id","blocked_user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"answer" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "quotas" (
 	"holder" text NOT NULL,
 	"name" text NOT NULL,
@@ -63,10 +125,36 @@ CREATE TABLE "sync_records" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "brands" ADD CONSTRAINT "brands_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shared_doses" ADD CONSTRAINT "shared_doses_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shared_doses" ADD CONSTRAINT "shared_doses_type_id_tea_types_id_fk" FOREIGN KEY ("type_id") REFERENCES "public"."tea_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tea_types" ADD CONSTRAINT "tea_types_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tea_types" ADD CONSTRAINT "tea_types_brand_id_brands_id_fk" FOREIGN KEY ("brand_id") REFERENCES "public"."brands"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "type_ratings" ADD CONSTRAINT "type_ratings_type_id_tea_types_id_fk" FOREIGN KEY ("type_id") REFERENCES "public"."tea_types"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "type_ratings" ADD CONSTRAINT "type_ratings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_user_id_users_id_fk" FOREIGN KEY ("blocked_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_counters" ADD CONSTRAINT "sync_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_records" ADD CONSTRAINT "sync_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_email_index" ON "users" USING btree ("email");--> statement-breakpoint
+CREATE UNIQUE INDEX "brands_approved_name" ON "brands" USING btree ("name_key") WHERE status in ('published', 'hidden');--> statement-breakpoint
+CREATE INDEX "brands_name_key_index" ON "brands" USING btree ("name_key");--> statement-breakpoint
+CREATE INDEX "brands_author_id_index" ON "brands" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "brands_created_at_index" ON "brands" USING btree ("created_at") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "shared_doses_type_id_created_at_id_index" ON "shared_doses" USING btree ("type_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "shared_doses_author_id_index" ON "shared_doses" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "shared_doses_created_at_index" ON "shared_doses" USING btree ("created_at") WHERE status = 'pending';--> statement-breakpoint
+CREATE UNIQUE INDEX "tea_types_approved_name" ON "tea_types" USING btree ("brand_id","name_key") WHERE status in ('published', 'hidden');--> statement-breakpoint
+CREATE INDEX "tea_types_brand_id_name_key_index" ON "tea_types" USING btree ("brand_id","name_key");--> statement-breakpoint
+CREATE INDEX "tea_types_author_id_index" ON "tea_types" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "tea_types_created_at_index" ON "tea_types" USING btree ("created_at") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "type_ratings_user_id_index" ON "type_ratings" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "blocks_blocked_user_id_index" ON "blocks" USING btree ("blocked_user_id");--> statement-breakpoint
+CREATE INDEX "reports_target_id_reporter_id_index" ON "reports" USING btree ("target_id","reporter_id");--> statement-breakpoint
+CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "reports_created_at_index" ON "reports" USING btree ("created_at") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "sync_records_user_id_version_index" ON "sync_records" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "sync_records_user_id_parent_id_index" ON "sync_records" USING btree ("user_id","parent_id") WHERE parent_id is not null;--> statement-breakpoint
 CREATE INDEX "sync_records_brewed_type_index" ON "sync_records" USING btree ("user_id",(record ->> 'typeId')) WHERE kind = 'brews';
