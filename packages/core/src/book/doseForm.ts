@@ -49,6 +49,7 @@ function readRecipe(typed: TypedRecipe, context: z.RefinementCtx): Recipe & Milk
   const tea = read('tea', 'g', forWater(RANGES.teaGPerL, waterMl));
   const sugar = read('sugar', 'g', forWater(RANGES.sugarGPerL, waterMl));
   const milk = readOrZero('milk', 'ml', forWater(RANGES.milkMlPerL, waterMl));
+  const milkMlPerL = Math.round(perLitreOf(milk, waterMl));
 
   const anyLength = { min: 0, max: Infinity };
   const steepSec =
@@ -58,12 +59,12 @@ function readRecipe(typed: TypedRecipe, context: z.RefinementCtx): Recipe & Milk
     refuse('minutes', outOfRange(STEEP_MINUTES));
   }
   const withinSteep = { min: 0, max: inMinutes(steepSec) || STEEP_MINUTES.max };
-  const milkMinutes = milk > 0 ? readOrZero('milkMinutes', 'min', withinSteep) : 0;
+  const milkMinutes = milkMlPerL > 0 ? readOrZero('milkMinutes', 'min', withinSteep) : 0;
 
   return {
     teaGPerL: perLitreOf(tea, waterMl),
     sugarGPerL: perLitreOf(sugar, waterMl),
-    milkMlPerL: Math.round(perLitreOf(milk, waterMl)),
+    milkMlPerL,
     steepSec,
     milkLeadSec: Math.round(milkMinutes * 60),
   };

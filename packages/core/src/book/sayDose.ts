@@ -19,5 +19,6 @@ export function sayRecipe(t: Translator, recipe: Recipe & Milk): string {
     recipe.milkMlPerL > 0 && t(teaText.milkPerLitre, { amount: recipe.milkMlPerL }),
     sayDuration(t, recipe.steepSec),
   ];
-  return parts.filter(Boolean).join('، ');
+  // A line breaks between the parts, never between a number and its unit.
+  return parts.flatMap((part) => (part ? part.replaceAll(' ', '\u00A0') : [])).join('، ');
 }

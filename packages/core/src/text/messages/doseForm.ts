@@ -29,6 +29,12 @@ export const doseFormText = defineMessages('doseForm', {
   sulaimani: { en: 'Sulaimani', msa: 'سليماني', ae: 'سليماني', gulf: 'سليماني' },
   mint: { en: 'Mint tea', msa: 'نعناع', ae: 'نعناع', gulf: 'نعناع' },
   green: { en: 'Green tea', msa: 'شاي أخضر', ae: 'چاي خضر', gulf: 'شاهي أخضر' },
+  houseBrand: {
+    en: 'House tea (a brand name to start with)',
+    msa: 'شاي البيت',
+    ae: 'چاي البيت',
+    gulf: 'شاهي البيت',
+  },
   brandExample: {
     en: 'The name on the box',
     msa: 'الاسم المكتوب على العلبة',
