@@ -13,6 +13,8 @@
     <meta name="description" content="شاي مضبوط في كل مرة، لأي كمية من الماء." />
     <meta property="og:title" content="رفيق الشاي" />
     <meta property="og:image" content="/api/media/link-preview" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/apple-touch-icon.png" />
     <style>
       html,
       body,

@@ -4,14 +4,17 @@ import { existsSync, readFileSync, renameSync, rmSync, writeFileSync } from 'nod
 import { expo } from './support/expo';
 import { filesUnder } from './support/filesUnder';
 import { precompress } from './support/precompress';
+import { writeServiceWorker } from './support/writeServiceWorker';
 
 const INPUTS = [
   'src',
   'packages/core/src',
   'assets',
   'public',
+  'web',
   'config',
-  'scripts',
+  'scripts/buildWeb.ts',
+  'scripts/support',
   'index.ts',
   'app.config.ts',
   'babel.config.js',
@@ -37,6 +40,7 @@ const isFresh = existsSync(OUTPUT) && existsSync(STAMP) && readFileSync(STAMP, '
 if (!isFresh) {
   console.log('Building the web app. The first build takes a minute or two…');
   expo(['export', '--platform', 'web', '--output-dir', STAGING]);
+  await writeServiceWorker(STAGING);
   await precompress(STAGING);
   rmSync(OUTPUT, { recursive: true, force: true });
   renameSync(STAGING, OUTPUT);

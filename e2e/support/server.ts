@@ -5,13 +5,19 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
-const PROGRAM = ['--import', 'tsx', 'packages/server/src/cli.ts'];
+const FROM_SOURCE = ['--import', 'tsx', 'packages/server/src/cli.ts'];
 
 /** The real server, on a free port with a data folder of its own, serving the production build. */
-export async function startServer(settings: Record<string, string> = {}) {
+export async function startServer(settings: Record<string, string> = {}, program = FROM_SOURCE) {
   const dataDir = await mkdtemp(join(tmpdir(), 'tea-e2e-'));
-  const env = { PATH: process.env.PATH, PORT: '0', TEA_DATA_DIR: dataDir, ...settings };
-  const child = spawn(process.execPath, PROGRAM, { env, stdio: ['ignore', 'pipe', 'inherit'] });
+  const env = {
+    PATH: process.env.PATH,
+    NODE_ENV: 'production' as const,
+    PORT: '0',
+    TEA_DATA_DIR: dataDir,
+    ...settings,
+  };
+  const child = spawn(process.execPath, program, { env, stdio: ['ignore', 'pipe', 'inherit'] });
   const exited = once(child, 'exit');
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', (output) => {
@@ -24,7 +30,7 @@ export async function startServer(settings: Record<string, string> = {}) {
     url,
     dataDir,
     admin: (...args: string[]) =>
-      promisify(execFile)(process.execPath, [...PROGRAM, ...args], { env }),
+      promisify(execFile)(process.execPath, [...program, ...args], { env }),
     async stop() {
       child.kill();
       await exited;

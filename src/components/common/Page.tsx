@@ -47,7 +47,7 @@ export function Page({
       testID={testID}
       style={[styles.page, { paddingTop: top }]}
     >
-      <Row gap="xs" style={[styles.header, tab && styles.tabHeader]}>
+      <Row gap="xs" style={[styles.header, (tab || !onBack) && styles.titleFirst]}>
         {!tab && onBack && (
           <IconButton icon={ArrowRight} label={t(commonText.back)} testID="back" onPress={onBack} />
         )}
@@ -77,7 +77,7 @@ const useStyles = makeStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.ground },
   fill: { flex: 1 },
   header: { minHeight: TARGET + space.sm, paddingStart: space.xs, paddingEnd: space.sm },
-  tabHeader: { paddingStart: space.lg },
+  titleFirst: { paddingStart: space.lg },
   content: {
     flexGrow: 1,
     gap: space.lg,

@@ -29,6 +29,7 @@ export function BrandField({ form: { control, setValue } }: { form: DoseForm }) 
         name="brandName"
         label={t(teaText.brand)}
         placeholder={t(doseFormText.brandExample)}
+        selectTextOnFocus
         testID="brand-input"
       />
       {suggestions.length > 0 && (

@@ -44,9 +44,11 @@ export function DoseFormScreen() {
 
   async function save(draft: DoseDraft) {
     if (saved.current) return;
+    // Set before the write, so that a second tap cannot add the dose again.
+    saved.current = true;
     const outcome = await dispatch(saveDose(draft, target.doseId));
+    saved.current = 'saved' in outcome;
     if ('saved' in outcome) {
-      saved.current = true;
       community.onSaved(outcome.saved);
       goBack();
     } else if (outcome.refused === 'nameTaken') {

@@ -24,6 +24,8 @@ export function Starters({ form }: { form: DoseForm }) {
     const typeName = form.getValues('typeName');
     const namedByUser = typeName !== '' && (!chosen || typeName !== t(doseFormText[chosen]));
     if (!namedByUser) form.setValue('typeName', t(doseFormText[id]), asEdit);
+    if (form.getValues('brandName') === '')
+      form.setValue('brandName', t(doseFormText.houseBrand), asEdit);
     fill(STARTERS[id]);
     setChosen(id);
   }
