@@ -100,6 +100,41 @@ CREATE TABLE "reports" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "area_keys" (
+	"area" integer NOT NULL,
+	"key" text NOT NULL,
+	"kind" text NOT NULL,
+	"name" text NOT NULL,
+	"emirate" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "places" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"author_id" uuid,
+	"rejection_reason" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"name" text NOT NULL,
+	"category" text NOT NULL,
+	"country_code" text DEFAULT 'AE' NOT NULL,
+	"lat" double precision,
+	"lon" double precision,
+	"address" text DEFAULT '' NOT NULL,
+	"hours" text DEFAULT '' NOT NULL,
+	"consented" boolean DEFAULT false NOT NULL,
+	"phone" text,
+	"instagram" text,
+	"starts_at" text,
+	"ends_at" text,
+	"note" text DEFAULT '' NOT NULL,
+	"import_key" text,
+	CONSTRAINT "places_import_key_unique" UNIQUE("import_key"),
+	CONSTRAINT "published_with_pin" CHECK (status <> 'published' or (lat, lon) is not null),
+	CONSTRAINT "home_published_with_consent" CHECK (status <> 'published' or category <> 'home-business' or consented)
+);
+--> statement-breakpoint
 CREATE TABLE "quotas" (
 	"holder" text NOT NULL,
 	"name" text NOT NULL,
@@ -135,6 +170,7 @@ ALTER TABLE "type_ratings" ADD CONSTRAINT "type_ratings_user_id_users_id_fk" FOR
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_user_id_users_id_fk" FOREIGN KEY ("blocked_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "places" ADD CONSTRAINT "places_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_counters" ADD CONSTRAINT "sync_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_records" ADD CONSTRAINT "sync_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -155,6 +191,10 @@ CREATE INDEX "blocks_blocked_user_id_index" ON "blocks" USING btree ("blocked_us
 CREATE INDEX "reports_target_id_reporter_id_index" ON "reports" USING btree ("target_id","reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_created_at_index" ON "reports" USING btree ("created_at") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "area_keys_area_index" ON "area_keys" USING btree ("area");--> statement-breakpoint
+CREATE INDEX "area_keys_search_index" ON "area_keys" USING btree ("kind",key collate "C");--> statement-breakpoint
+CREATE INDEX "places_status_created_at_index" ON "places" USING btree ("status","created_at");--> statement-breakpoint
+CREATE INDEX "places_author_id_index" ON "places" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "sync_records_user_id_version_index" ON "sync_records" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "sync_records_user_id_parent_id_index" ON "sync_records" USING btree ("user_id","parent_id") WHERE parent_id is not null;--> statement-breakpoint
 CREATE INDEX "sync_records_brewed_type_index" ON "sync_records" USING btree ("user_id",(record ->> 'typeId')) WHERE kind = 'brews';
