@@ -1,4 +1,4 @@
-import type { ReportStatus, Status, SubmissionKind, Target } from '../model/review';
+import type { ReportOutcome, Status, SubmissionKind, Target } from '../model/review';
 
 /** An author hears what became of an item, and a reporter what became of a report. */
 export type CommunityEvent =
@@ -9,4 +9,4 @@ export type CommunityEvent =
       status: Exclude<Status, 'pending'>;
       reason: string | null;
     }
-  | ({ type: 'report'; status: Exclude<ReportStatus, 'open'> } & Target);
+  | ({ type: 'report'; status: ReportOutcome } & Target);

@@ -15,3 +15,9 @@ export type Target = { targetType: TargetType; targetId: string };
 
 export const REPORT_STATUSES = ['open', 'actioned', 'dismissed'] as const;
 export type ReportStatus = (typeof REPORT_STATUSES)[number];
+export type ReportOutcome = Exclude<ReportStatus, 'open'>;
+
+/** Each kind has a queue, named by its plural. */
+export type Queue = `${SubmissionKind | 'report'}s`;
+
+export const STARS = { min: 1, max: 5 };

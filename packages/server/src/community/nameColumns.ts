@@ -1,0 +1,7 @@
+import { searchKey, searchTextOf } from '@tea/core/text/searchKey';
+
+export const nameColumns = (name: string) => ({
+  name,
+  nameKey: searchKey(name),
+  searchText: searchTextOf(name),
+});
