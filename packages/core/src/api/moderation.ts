@@ -33,7 +33,11 @@ const ownReport = z.object({
   createdAt: z.number(),
 });
 
-const blockedUser = z.object({ id: z.string(), name: z.string().nullable(), createdAt: z.number() });
+const blockedUser = z.object({
+  id: z.string(),
+  name: z.string().nullable(),
+  createdAt: z.number(),
+});
 
 const reportedItem = reviewItem.extend({ kind: target.targetType, reasons: z.array(z.string()) });
 

@@ -34,13 +34,20 @@ export const searchKey = (text: string) => fold(text).replace(GAPS, '');
 
 const withOneWordForTea = (key: string) => key.replace(/شاهي|جاهي|جاي/g, 'شاي');
 
-/** A test for names that hold every word of the query, with or without its "ال". */
-export function searchFor(query: string): (text: string) => boolean {
-  const words = withOneWordForTea(fold(query))
+/** What a search looks through. */
+export const searchTextOf = (text: string) => withOneWordForTea(searchKey(text));
+
+/** What a search looks for: each word of the query, without its "ال". */
+export const searchWords = (query: string) =>
+  withOneWordForTea(fold(query))
     .split(GAPS)
     .map((word) => word.replace(/^ال(?=..)/, ''));
+
+/** A test for names that hold every word of the query. */
+export function searchFor(query: string): (text: string) => boolean {
+  const words = searchWords(query);
   return (text) => {
-    const key = withOneWordForTea(searchKey(text));
+    const key = searchTextOf(text);
     return words.every((word) => key.includes(word));
   };
 }

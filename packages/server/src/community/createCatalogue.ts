@@ -84,7 +84,10 @@ export function createCatalogue(db: Db) {
     .select({ ...typeFields, brandName: brands.name, myStars: typeRatings.stars })
     .from(teaTypes)
     .innerJoin(brands, underVisibleBrand)
-    .leftJoin(typeRatings, and(eq(typeRatings.typeId, teaTypes.id), eq(typeRatings.userId, viewerId)))
+    .leftJoin(
+      typeRatings,
+      and(eq(typeRatings.typeId, teaTypes.id), eq(typeRatings.userId, viewerId)),
+    )
     .where(and(eq(teaTypes.id, wantedId), isTypeVisible))
     .prepare('community_type');
 
@@ -95,7 +98,9 @@ export function createCatalogue(db: Db) {
     .innerJoin(teaTypes, and(eq(teaTypes.id, sharedDoses.typeId), isTypeVisible))
     .innerJoin(brands, underVisibleBrand)
     .leftJoin(users, eq(users.id, authorId))
-    .where(and(eq(sharedDoses.typeId, wantedId), newestFirst.isAfterCursor(sharedDoses), isDoseVisible))
+    .where(
+      and(eq(sharedDoses.typeId, wantedId), newestFirst.isAfterCursor(sharedDoses), isDoseVisible),
+    )
     .orderBy(...newestFirst.order(sharedDoses))
     .limit(PAGE_LIMIT)
     .prepare('community_doses');

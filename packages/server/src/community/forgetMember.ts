@@ -43,12 +43,19 @@ async function deleteUnusedTypes(tx: Db, userId: string) {
 export async function forgetMember(tx: Db, userId: string) {
   await waitForTurn(tx);
   const rated = await tx.delete(typeRatings).where(eq(typeRatings.userId, userId)).returning();
-  await recomputeAverages(tx, rated.map(({ typeId }) => typeId));
+  await recomputeAverages(
+    tx,
+    rated.map(({ typeId }) => typeId),
+  );
 
   await deleteContent(tx, 'dose', eq(sharedDoses.authorId, userId));
   await deleteUnusedTypes(tx, userId);
   const isEmpty = notExists(tx.select().from(teaTypes).where(eq(teaTypes.brandId, brands.id)));
   await deleteContent(tx, 'brand', and(eq(brands.authorId, userId), isEmpty));
-  await deleteContent(tx, 'place', and(eq(places.authorId, userId), ne(places.status, 'published')));
+  await deleteContent(
+    tx,
+    'place',
+    and(eq(places.authorId, userId), ne(places.status, 'published')),
+  );
   await forgetReportsOf(tx, userId);
 }

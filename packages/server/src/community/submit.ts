@@ -23,7 +23,10 @@ const isNamesake = (table: typeof brands | typeof teaTypes, authorId: string, na
   );
 
 async function joinBrand(tx: Db, authorId: string, name: string): Promise<Entry> {
-  const [known] = await tx.select().from(brands).where(isNamesake(brands, authorId, name));
+  const [known] = await tx
+    .select()
+    .from(brands)
+    .where(isNamesake(brands, authorId, name));
   const brand = { authorId, ...nameColumns(name) };
   return known ?? added(await tx.insert(brands).values(brand).returning());
 }
@@ -37,7 +40,12 @@ async function joinType(tx: Db, authorId: string, brandId: string, name: string)
   return known ?? added(await tx.insert(teaTypes).values(type).returning());
 }
 
-async function joinDose(tx: Db, authorId: string, typeId: string, recipe: Recipe & Milk): Promise<Entry> {
+async function joinDose(
+  tx: Db,
+  authorId: string,
+  typeId: string,
+  recipe: Recipe & Milk,
+): Promise<Entry> {
   const [known] = await tx
     .select()
     .from(sharedDoses)
@@ -54,7 +62,11 @@ async function joinDose(tx: Db, authorId: string, typeId: string, recipe: Recipe
 }
 
 /** Sending the same again adds nothing, so a submission whose reply was lost can be repeated. */
-export async function submit(tx: Db, authorId: string, { brandName, typeName, recipe }: Submission) {
+export async function submit(
+  tx: Db,
+  authorId: string,
+  { brandName, typeName, recipe }: Submission,
+) {
   const brand = await joinBrand(tx, authorId, brandName);
   const type = typeName ? await joinType(tx, authorId, brand.id, typeName) : null;
   const dose = type && recipe ? await joinDose(tx, authorId, type.id, recipe) : null;

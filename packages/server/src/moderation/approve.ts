@@ -5,6 +5,7 @@ import type { ContentKind } from '@tea/core/model/review';
 import { brands, sharedDoses, teaTypes } from '../community/schema';
 import type { Db } from '../database/database';
 import { onlyRow } from '../database/onlyRow';
+import { assertPublishable } from '../places/assertPublishable';
 import { notifyUser } from '../socket/notices';
 import { contentTables } from './contentTables';
 import { decideName } from './decideName';
@@ -64,5 +65,6 @@ async function publish(tx: Db, kind: ContentKind, id: string): Promise<string[]>
  */
 export async function approve(tx: Db, item: Submitted) {
   if (item.kind === 'name') return decideName(tx, item.id, item.name, null);
+  if (item.kind === 'place') await assertPublishable(tx, item.id);
   stillOpen(await publish(tx, item.kind, item.id));
 }

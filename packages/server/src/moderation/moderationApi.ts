@@ -19,7 +19,9 @@ export async function moderationApi(app: FastifyInstance) {
   );
   route('GET /reports', ({ user, query }) => listReportsBy(db, user.id, query.cursor));
 
-  route('POST /blocks', ({ user, body }) => inTurn(db, (tx) => block(tx, user.id, body.blockedUserId)));
+  route('POST /blocks', ({ user, body }) =>
+    inTurn(db, (tx) => block(tx, user.id, body.blockedUserId)),
+  );
   route('GET /blocks', ({ user, query }) => listBlocks(db, user.id, query.cursor));
   route('DELETE /blocks/:id', ({ user, params }) => unblock(db, user.id, params.id));
 

@@ -4,12 +4,27 @@ import type { SubmissionKind, Target } from '@tea/core/model/review';
 import { users } from '../accounts/schema';
 import type { Db } from '../database/database';
 import { onlyRow } from '../database/onlyRow';
-import { newestFirst, oldestFirst, PAGE_LIMIT, pageByTime, type TimeOrder } from '../database/paging';
+import {
+  newestFirst,
+  oldestFirst,
+  PAGE_LIMIT,
+  pageByTime,
+  type TimeOrder,
+} from '../database/paging';
 import { reviewItems as items } from './reviewItems';
 import { reports } from './schema';
 
 const { kind, id, status, names, recipe, rejectionReason, createdAt, authorId } = items;
-const itemFields = { kind, id, status, names, recipe, rejectionReason, createdAt, authorName: users.displayName };
+const itemFields = {
+  kind,
+  id,
+  status,
+  names,
+  recipe,
+  rejectionReason,
+  createdAt,
+  authorName: users.displayName,
+};
 
 const isAuthor = eq(users.id, authorId);
 const isPending = eq(status, 'pending');
@@ -41,7 +56,10 @@ export const findReportable = (db: Db, { targetType, targetId }: Target) =>
 
 /** Each reported item once, dated by its first open report. */
 export async function listReported(db: Db, cursor?: string) {
-  const firstReport = { id: reports.targetId, createdAt: min(reports.createdAt).mapWith(reports.createdAt) };
+  const firstReport = {
+    id: reports.targetId,
+    createdAt: min(reports.createdAt).mapWith(reports.createdAt),
+  };
   const { items: targets, next } = await db
     .select({
       ...firstReport,
@@ -58,7 +76,11 @@ export async function listReported(db: Db, cursor?: string) {
     .then(pageByTime);
 
   const targetIds = targets.map((target) => target.id);
-  const found = await db.select(itemFields).from(items).leftJoin(users, isAuthor).where(inArray(id, targetIds));
+  const found = await db
+    .select(itemFields)
+    .from(items)
+    .leftJoin(users, isAuthor)
+    .where(inArray(id, targetIds));
   const described = targets.flatMap((target) => {
     const item = found.find((each) => each.id === target.id && each.kind === target.kind);
     return item ? { ...item, ...target } : [];
@@ -67,8 +89,17 @@ export async function listReported(db: Db, cursor?: string) {
 }
 
 export async function countQueues(db: Db) {
-  const pending = await db.select({ kind, length: count() }).from(items).where(isPending).groupBy(kind);
-  const reported = await db.select({ length: countDistinct(reports.targetId) }).from(reports).where(isOpen);
-  const queues = [...pending, { kind: 'report', ...onlyRow(reported) }].filter(({ length }) => length > 0);
+  const pending = await db
+    .select({ kind, length: count() })
+    .from(items)
+    .where(isPending)
+    .groupBy(kind);
+  const reported = await db
+    .select({ length: countDistinct(reports.targetId) })
+    .from(reports)
+    .where(isOpen);
+  const queues = [...pending, { kind: 'report', ...onlyRow(reported) }].filter(
+    ({ length }) => length > 0,
+  );
   return Object.fromEntries(queues.map((queue) => [`${queue.kind}s`, queue.length]));
 }

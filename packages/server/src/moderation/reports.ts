@@ -50,7 +50,12 @@ export async function fileReport(tx: Db, reporterId: string, target: Target, rea
   if (counted.length >= REPORTS_TO_HIDE) await setHidden(tx, target, true);
 }
 
-export async function resolveReports(tx: Db, target: Target, outcome: ReportOutcome, reason: string) {
+export async function resolveReports(
+  tx: Db,
+  target: Target,
+  outcome: ReportOutcome,
+  reason: string,
+) {
   stillOpen(await closeReports(tx, target.targetType, [target.targetId], outcome, reason));
   await (outcome === 'actioned' ? takeDown(tx, target, reason) : setHidden(tx, target, false));
 }

@@ -1,5 +1,5 @@
 import { eq, isNotNull, or, sql, type SQLWrapper } from 'drizzle-orm';
-import { QueryBuilder, unionAll } from 'drizzle-orm/pg-core';
+import { QueryBuilder } from 'drizzle-orm/pg-core';
 
 import type { ReviewItem } from '@tea/core/api/reviewItem';
 import { users } from '../accounts/schema';
@@ -40,18 +40,24 @@ const displayName: Source = {
 const isItsBrand = eq(brands.id, teaTypes.brandId);
 
 /** Everything that can be submitted or reported, in one shape. Filters reach each table's indexes. */
-export const reviewItems = unionAll(
-  selectItems('brand', brands, brands.name).from(brands),
-  selectItems('type', teaTypes, brands.name, teaTypes.name)
-    .from(teaTypes)
-    .innerJoin(brands, isItsBrand),
-  selectItems('dose', sharedDoses, brands.name, teaTypes.name)
-    .from(sharedDoses)
-    .innerJoin(teaTypes, eq(teaTypes.id, sharedDoses.typeId))
-    .innerJoin(brands, isItsBrand),
-  selectItems('place', places, places.name).from(places),
-  selectItems('user', user, users.displayName).from(users),
-  selectItems('name', displayName, users.pendingDisplayName)
-    .from(users)
-    .where(or(isNotNull(users.pendingDisplayName), isNotNull(users.displayNameRejection))),
-).as('items');
+export const reviewItems = selectItems('brand', brands, brands.name)
+  .from(brands)
+  .unionAll(
+    selectItems('type', teaTypes, brands.name, teaTypes.name)
+      .from(teaTypes)
+      .innerJoin(brands, isItsBrand),
+  )
+  .unionAll(
+    selectItems('dose', sharedDoses, brands.name, teaTypes.name)
+      .from(sharedDoses)
+      .innerJoin(teaTypes, eq(teaTypes.id, sharedDoses.typeId))
+      .innerJoin(brands, isItsBrand),
+  )
+  .unionAll(selectItems('place', places, places.name).from(places))
+  .unionAll(selectItems('user', user, users.displayName).from(users))
+  .unionAll(
+    selectItems('name', displayName, users.pendingDisplayName)
+      .from(users)
+      .where(or(isNotNull(users.pendingDisplayName), isNotNull(users.displayNameRejection))),
+  )
+  .as('items');
