@@ -1,0 +1,28 @@
+import { eq } from 'drizzle-orm';
+
+import { awaitsConsent } from '@tea/core/places/categories';
+import type { Listing } from '@tea/core/places/placeInput';
+import { apiErrorText } from '@tea/core/text/messages/apiErrors';
+import type { Db } from '../database/database';
+import { Refusal } from '../http/Refusal';
+import { approve } from '../moderation/approve';
+import { inTurn } from '../moderation/inTurn';
+import { places } from './schema';
+
+export async function readPlace(db: Db, id: string) {
+  const [place] = await db.select().from(places).where(eq(places.id, id));
+  if (!place) throw new Refusal(404, apiErrorText.notFound);
+  return place;
+}
+
+/** Saves a moderator's corrections, and approves the place if it was pending. */
+export const reviewPlace = (db: Db, id: string, corrected: Listing) =>
+  inTurn(db, async (tx) => {
+    const { status } = await readPlace(tx, id);
+    const backInQueue = awaitsConsent(corrected) && status !== 'rejected';
+    await tx
+      .update(places)
+      .set({ ...corrected, status: backInQueue ? 'pending' : status })
+      .where(eq(places.id, id));
+    if (status === 'pending') await approve(tx, { kind: 'place', id });
+  });
