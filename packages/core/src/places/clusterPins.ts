@@ -11,7 +11,10 @@ const NEIGHBOURS = [0, -1, 1].flatMap((row) => [0, -1, 1].map((column) => ({ row
 const COLUMNS_IN_KEY = 2 ** 26;
 
 /** Half a view more on each side, so that pins are already there as the map is dragged. */
-const widened = ({ min, max }: Range) => ({ min: min - (max - min) / 2, max: max + (max - min) / 2 });
+const widened = ({ min, max }: Range) => ({
+  min: min - (max - min) / 2,
+  max: max + (max - min) / 2,
+});
 
 /**
  * The pins of a view. A pin stands on its first place and takes in those around it, so no two pins

@@ -2,18 +2,14 @@ import { eq } from 'drizzle-orm';
 
 import { awaitsConsent } from '@tea/core/places/categories';
 import type { Listing } from '@tea/core/places/placeInput';
-import { apiErrorText } from '@tea/core/text/messages/apiErrors';
 import type { Db } from '../database/database';
-import { Refusal } from '../http/Refusal';
+import { foundRow } from '../http/foundRow';
 import { approve } from '../moderation/approve';
 import { inTurn } from '../moderation/inTurn';
 import { places } from './schema';
 
-export async function readPlace(db: Db, id: string) {
-  const [place] = await db.select().from(places).where(eq(places.id, id));
-  if (!place) throw new Refusal(404, apiErrorText.notFound);
-  return place;
-}
+export const readPlace = async (db: Db, id: string) =>
+  foundRow(await db.select().from(places).where(eq(places.id, id)));
 
 /** Saves a moderator's corrections, and approves the place if it was pending. */
 export const reviewPlace = (db: Db, id: string, corrected: Listing) =>

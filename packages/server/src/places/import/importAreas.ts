@@ -11,7 +11,9 @@ import { readTextFile } from './readTextFile';
 
 // GeoNames quotes nothing, so a CSV parser would misread a name with a quotation mark in it.
 const rowsOf = (text: string) =>
-  text.split('\n').flatMap((row, at) => (row.trim() ? { line: at + 1, cells: row.split('\t') } : []));
+  text
+    .split('\n')
+    .flatMap((row, at) => (row.trim() ? { line: at + 1, cells: row.split('\t') } : []));
 
 export async function importAreas(db: Db, path: string, say: Say) {
   const inBatches = createProgress(say);

@@ -57,7 +57,9 @@ export function readPlacesTable(text: string) {
     newline: '\n',
     step({ data: cells, errors }) {
       if (errors.length > 0) {
-        throw new OperatorError(`Line ${line}: a quotation mark is not closed, or is out of place.`);
+        throw new OperatorError(
+          `Line ${line}: a quotation mark is not closed, or is out of place.`,
+        );
       }
       if (isFilled(cells)) rows.push({ line, cells });
       line += cells.join('').split('\n').length;
