@@ -1,3 +1,8 @@
+import { stepArt } from '@tea/core/art/steps';
 import type { GuideStep } from '@tea/core/dosing/guideSteps';
+import { useScheme } from '../ui/theme';
+import { Drawing } from './Drawing';
 
-export const StepDrawing: (props: { step: GuideStep; size: number }) => null = () => null;
+export function StepDrawing({ step, size }: { step: GuideStep; size: number }) {
+  return <Drawing art={stepArt(step, useScheme())} width={size} />;
+}

@@ -1,1 +1,7 @@
-export const TeaSetDrawing: (props: { size: number }) => null = () => null;
+import { teaSet } from '@tea/core/art/teaSet';
+import { useScheme } from '../ui/theme';
+import { Drawing } from './Drawing';
+
+export function TeaSetDrawing({ size }: { size: number }) {
+  return <Drawing art={teaSet(useScheme())} width={size} />;
+}

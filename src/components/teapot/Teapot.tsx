@@ -1,10 +1,72 @@
-import { View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
+import { BRASS_SHEEN } from '@tea/core/art/brass';
+import { glassBack, glassFront } from '@tea/core/art/glass';
+import { servedDrink } from '@tea/core/art/infusionAt';
+import { water } from '@tea/core/art/liquid';
+import { levelFor } from '@tea/core/art/potShape';
+import { GARNISH, niche, tray } from '@tea/core/art/setting';
+import { SCENE, SPOUT_MOUTH } from '@tea/core/art/teaSet';
 import type { Steep } from '@tea/core/steep/steep';
-import { TeaSetDrawing } from '../art/TeaSetDrawing';
+import { timerText } from '@tea/core/text/messages/timer';
+import { useText } from '@/hooks/useText';
+import { COLUMN_WIDTH, space, useScheme } from '../ui/theme';
+import { Brewing } from './Brewing';
+import { Flourish } from './Flourish';
+import { Istikana } from './Istikana';
+import { Layer } from './Layer';
+import { Lid } from './Lid';
+import { MotionContext } from './motion';
+import { Ripples } from './Ripples';
+import { Steam } from './Steam';
 
-export const Teapot: (props: { steep: Steep }) => React.ReactNode = () => (
-  <View testID="teapot" style={{ flexGrow: 1, minHeight: 180, alignItems: 'center' }}>
-    <TeaSetDrawing size={180} />
-  </View>
-);
+const ASPECT = SCENE.width / SCENE.height;
+
+const scenery = (...parts: string[]) => ({ box: SCENE, markup: BRASS_SHEEN + parts.join('') });
+
+/** A stack of drawings that are each made once. Only their opacity and transform ever change. */
+export function Teapot({ steep }: { steep: Steep }) {
+  const t = useText();
+  const scheme = useScheme();
+  const widest = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * space.sm;
+  const isReduced = useReducedMotion();
+  const playState = steep.phase === 'paused' ? 'paused' : 'running';
+  const level = levelFor(steep.pot.waterMl);
+  const ready = steep.phase === 'done';
+  return (
+    <View style={[styles.room, { maxHeight: widest / ASPECT }]}>
+      <View
+        accessible
+        role="img"
+        aria-label={t(timerText.teapot)}
+        testID="teapot"
+        style={styles.stage}
+      >
+        <MotionContext value={isReduced ? 'reduced' : playState}>
+          <Layer
+            art={scenery(niche(scheme), tray(scheme), glassBack(scheme), water(level, scheme))}
+          />
+          <Brewing steep={steep} level={level} />
+          <Ripples level={level} />
+          <Layer art={scenery(glassFront(scheme), GARNISH)} />
+          <Lid ready={ready} />
+          <Steam from={SPOUT_MOUTH} />
+          <Istikana drink={ready ? servedDrink(steep) : undefined} />
+          {ready && !isReduced && <Flourish />}
+        </MotionContext>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: { flexGrow: 1, minHeight: 170, alignItems: 'center' },
+  stage: {
+    position: 'absolute',
+    height: '100%',
+    aspectRatio: ASPECT,
+    // Phones mirror "left" under a right-to-left layout, which would pull the layers apart.
+    ...(Platform.OS !== 'web' && { direction: 'ltr' }),
+  },
+});

@@ -1,4 +1,5 @@
 import { useIsFocused } from 'expo-router';
+import { StyleSheet } from 'react-native';
 
 import { commonText } from '@tea/core/text/messages/common';
 import { timerText } from '@tea/core/text/messages/timer';
@@ -36,7 +37,7 @@ export function TimerScreen() {
 
   return (
     <Page title={t(timerText[steep.phase])} footer={<TimerControls steep={steep} />}>
-      <Column grow gap="xs">
+      <Column gap="xs" style={styles.content}>
         <PotLine pot={steep.pot} />
         <Teapot key={steep.brewId} steep={steep} />
         <Countdown steep={steep} />
@@ -47,3 +48,5 @@ export function TimerScreen() {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, justifyContent: 'space-evenly' } });
