@@ -1,66 +1,41 @@
 import type { Cup } from './cups';
-import { likelihood } from './likelihood';
-
-/** Candidates for the ideal, as log distances from the last cup: a third of it to three times it. */
-const GRID_STEP = 0.02;
-const GRID_RADIUS = 55;
-const GRID = Array.from(
-  { length: 2 * GRID_RADIUS + 1 },
-  (_, cell) => (cell - GRID_RADIUS) * GRID_STEP,
-);
+import { cellOf, curveOf, medianRatio, sum, type Curve } from './grid';
+import { palateOf, type Palate } from './palate';
 
 /** The chance that a taste changes between two cups. */
 const CHANGE_CHANCE = 0.01;
 
+/** A Cauchy curve: its long tails leave room for a taste far from the cup. */
+const spreadBy = (width: number) => curveOf((distance) => 1 / (1 + (distance / width) ** 2));
+
 /**
- * `spread` is how far the ideal is expected to lie from the first cup, and `veryEdges` are the
- * distances at which this person may say "very". One "very" shows that the dose began as a rough
- * guess and that they use the word; until then they may be someone who never does.
+ * Until someone says "very", their dose is probably close, and they may never use the word.
+ * Once they have, the dose began as a rough guess.
  */
 const OUTLOOKS = {
-  mild: { spread: 0.05, veryEdges: [0.2, 0.3, 0.45, Infinity] },
-  emphatic: { spread: 0.7, veryEdges: [0.15, 0.25, 0.35, 0.5] },
+  mild: { prior: spreadBy(0.05), palates: [0.3, Infinity].map(palateOf) },
+  emphatic: { prior: spreadBy(0.7), palates: [0.15, 0.25, 0.35, 0.5].map(palateOf) },
 };
 
-const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
-
-/** A Cauchy curve: its long tails leave room for a taste far from the start. */
-function beliefAround(centre: number, spread: number) {
-  const weights = GRID.map((ideal) => 1 / (1 + ((ideal - centre) / spread) ** 2));
-  const total = sum(weights);
-  return weights.map((weight) => weight / total);
-}
-
-function medianOf(weights: number[]) {
-  let remaining = sum(weights) / 2;
-  let median = -(GRID_RADIUS + 0.5) * GRID_STEP;
-  for (const weight of weights) {
-    median += GRID_STEP * Math.min(1, remaining / weight);
-    remaining -= weight;
-    if (remaining <= 0) break;
+/** Left unnormalised, so that its total says how well this palate explains the cups. */
+function beliefAfter(cups: Cup[], last: Cup, prior: Curve, palate: Palate) {
+  let belief: number[] = [];
+  for (const cup of cups) {
+    const cupCell = cellOf(cup.value / last.value);
+    const fresh = prior(cupCell);
+    const freshShare = (belief.length === 0 ? 1 : CHANGE_CHANCE * sum(belief)) / sum(fresh);
+    belief = palate(cup)(cupCell).map(
+      (chance, cell) => chance * ((belief[cell] ?? 0) + freshShare * (fresh[cell] ?? 0)),
+    );
   }
-  return median;
+  return belief;
 }
 
 /** The posterior median of the amount that this person wants. */
 export function estimateIdeal(cups: Cup[], last: Cup, hasSaidVery: boolean) {
-  const { spread, veryEdges } = hasSaidVery ? OUTLOOKS.emphatic : OUTLOOKS.mild;
-  const palates = veryEdges.map((veryEdge) => ({ veryEdge, belief: GRID.map(() => 1) }));
-
-  cups.forEach((cup, index) => {
-    const position = Math.log(cup.value / last.value);
-    const fresh = beliefAround(position, spread);
-    const changeChance = index === 0 ? 1 : CHANGE_CHANCE;
-    for (const palate of palates) {
-      const changed = changeChance * sum(palate.belief);
-      palate.belief = GRID.map((ideal, cell) => {
-        const prior =
-          (1 - changeChance) * (palate.belief[cell] ?? 0) + changed * (fresh[cell] ?? 0);
-        return prior * likelihood(cup, ideal - position, palate.veryEdge);
-      });
-    }
-  });
-
-  const belief = GRID.map((_, cell) => sum(palates.map((palate) => palate.belief[cell] ?? 0)));
-  return last.value * Math.exp(medianOf(belief));
+  const { prior, palates } = hasSaidVery ? OUTLOOKS.emphatic : OUTLOOKS.mild;
+  const belief = palates
+    .map((palate) => beliefAfter(cups, last, prior, palate))
+    .reduce((total, each) => total.map((weight, cell) => weight + (each[cell] ?? 0)));
+  return last.value * medianRatio(belief);
 }

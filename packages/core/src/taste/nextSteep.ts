@@ -2,7 +2,7 @@ import { STEEP_STEP_SEC } from './adjust';
 import { streakOf, type Cup } from './cups';
 
 /** Steps are a share of the time: 30 s is much in a green tea and nothing in a karak. */
-const STEP_SHARE = { once: 0.15, insisted: 0.25 };
+const STEP_SHARE = { once: 0.2, insisted: 0.25 };
 const ROUND_TO_SEC = 15;
 
 const roundSeconds = (seconds: number) => Math.round(seconds / ROUND_TO_SEC) * ROUND_TO_SEC;
