@@ -1,26 +1,40 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import type { Recipe } from '@tea/core/model/recipe';
+import type { Brew } from '@tea/core/model/records';
 import type { Verdict } from '@tea/core/taste/verdict';
 import { rateText } from '@tea/core/text/messages/rate';
 import { informed } from '@/redux/noticeSlice';
-import { saveRating } from '@/redux/ratingThunks';
-import { goToBrew } from './navigation';
+import { saveRating, skipRating } from '@/redux/ratingThunks';
+import { silenceSteep } from '@/redux/steepThunks';
+import { goBack } from './navigation';
 import { useAppDispatch } from './store';
 
-/** `heldBack` is the recipe that was not saved because it would replace an edit. */
-export function useSaveRating(brewId: string, verdict: Verdict) {
+/** The Rate screen's answers and its ways out. `heldBack` is a recipe that would replace an edit. */
+export function useRating({ id: brewId, forGuests }: Brew) {
   const dispatch = useAppDispatch();
+  const [verdict, setVerdict] = useState<Verdict>({ ratings: [], very: [], forGuests });
   const [heldBack, setHeldBack] = useState<Recipe>();
+  const hasLeft = useRef(false);
 
-  async function save(next: Recipe, replacesEdit = false) {
-    setHeldBack(undefined);
-    const outcome = await dispatch(saveRating({ brewId, verdict, next, replacesEdit }));
-    if (outcome === 'writeFailed') return;
-    if (outcome === 'editInTheWay') return setHeldBack(next);
-    if (outcome === 'doseUnchanged') dispatch(informed(rateText.saved));
-    goToBrew();
+  // A second tap must not also close the screen underneath, which may be a half-filled form.
+  function leave() {
+    if (!hasLeft.current) goBack();
+    hasLeft.current = true;
   }
 
-  return { save, heldBack, cancel: () => setHeldBack(undefined) };
+  function answer(next: Verdict) {
+    setVerdict(next);
+    void dispatch(silenceSteep());
+  }
+
+  async function save(next: Recipe, replacesEdit = false) {
+    const outcome = await dispatch(saveRating({ brewId, verdict, next, replacesEdit }));
+    setHeldBack(outcome === 'editInTheWay' ? next : undefined);
+    if (outcome === 'saved') dispatch(informed(rateText.saved));
+    if (outcome === 'saved' || outcome === 'alreadyRated') leave();
+  }
+
+  const skip = () => dispatch(skipRating(brewId)).then(leave);
+  return { verdict, answer, save, skip, heldBack, cancel: () => setHeldBack(undefined) };
 }

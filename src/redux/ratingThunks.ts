@@ -16,8 +16,7 @@ const endOfSteep = (state: RootState, brewId: string): Change | null =>
 /** `next` is the brew's recipe as it should be next time. */
 type Rated = { brewId: string; verdict: Verdict; next: Recipe; replacesEdit?: boolean };
 
-type RatingOutcome =
-  'doseChanged' | 'doseUnchanged' | 'editInTheWay' | 'alreadyRated' | 'writeFailed';
+type RatingOutcome = 'saved' | 'editInTheWay' | 'alreadyRated' | 'writeFailed';
 
 /** Writes the ratings and the new dose together. A brew that has ratings takes no more. */
 export const saveRating =
@@ -32,7 +31,7 @@ export const saveRating =
         const brews = [edited(brew, { ...verdict, awaitsRating: false }, now)];
         const ratingOnly = { ...endOfSteep(state, brewId), records: { brews } };
         const dose = selectTea(state, brew.doseId)?.dose;
-        outcome = 'doseUnchanged';
+        outcome = 'saved';
         if (!dose || verdict.forGuests) return ratingOnly;
 
         const brewed = ratedBrewOf(brew);
@@ -45,8 +44,6 @@ export const saveRating =
         const stays = isSameRecipe(before, after);
         await writeLastChange(sql, dose.id, stays ? null : { brewId, before, after, seen: false });
         if (stays) return ratingOnly;
-
-        outcome = 'doseChanged';
         return { ...ratingOnly, records: { brews, doses: [edited(dose, after, now)] } };
       }),
     );

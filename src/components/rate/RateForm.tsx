@@ -1,26 +1,21 @@
-import BellOff from 'lucide-react-native/icons/bell-off';
 import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { RatedBrew } from '@tea/core/model/recipe';
 import type { Brew } from '@tea/core/model/records';
 import { adjust } from '@tea/core/taste/adjust';
-import { ratedBrewOf, type Verdict } from '@tea/core/taste/verdict';
+import { ratedBrewOf } from '@tea/core/taste/verdict';
 import { joinNames } from '@tea/core/text/direction';
 import { brewText } from '@tea/core/text/messages/brew';
 import { commonText } from '@tea/core/text/messages/common';
 import { rateText } from '@tea/core/text/messages/rate';
 import { tasteText } from '@tea/core/text/messages/taste';
-import { goToBrew } from '@/hooks/navigation';
-import { useAppDispatch, useAppSelector } from '@/hooks/store';
-import { useSaveRating } from '@/hooks/useSaveRating';
+import { useAppSelector } from '@/hooks/store';
+import { useRating } from '@/hooks/useRating';
 import { useText } from '@/hooks/useText';
 import { selectTea } from '@/redux/bookSlice';
-import { skipRating } from '@/redux/ratingThunks';
-import { selectSteep } from '@/redux/steepSlice';
-import { silenceSteep } from '@/redux/steepThunks';
 import { Page } from '../common/Page';
+import { ReadyBanner } from '../timer/ReadyBanner';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -34,63 +29,37 @@ import { SuggestionOffer } from './SuggestionOffer';
 
 export function RateForm({ brew, history }: { brew: Brew; history: RatedBrew[] }) {
   const t = useText();
-  const dispatch = useAppDispatch();
   const dose = useAppSelector((state) => selectTea(state, brew.doseId)?.dose);
-  const steep = useAppSelector(selectSteep);
-  const [verdict, setVerdict] = useState<Verdict>({
-    ratings: [],
-    very: [],
-    forGuests: brew.forGuests,
-  });
-  const { save, heldBack, cancel } = useSaveRating(brew.id, verdict);
-
+  const { verdict, answer, save, skip, heldBack, cancel } = useRating(brew);
   const rated = ratedBrewOf({ ...brew, ...verdict });
-  const isRinging = steep?.phase === 'done' && steep.ringing;
-  const silence = () => dispatch(silenceSteep());
-  const skip = () => dispatch(skipRating(brew.id)).then(goToBrew);
-
-  function change(next: Verdict) {
-    setVerdict(next);
-    if (isRinging) void silence();
-  }
 
   const footer = (
-    <>
-      {isRinging && (
-        <Button
-          kind="secondary"
-          icon={BellOff}
-          label={t(rateText.silence)}
-          testID="rate-silence"
-          onPress={silence}
-        />
-      )}
-      <Row>
-        <Button
-          label={t(commonText.save)}
-          testID="save-rating"
-          disabled={verdict.ratings.length === 0 && !verdict.forGuests}
-          style={styles.save}
-          onPress={() => save(adjust(rated, rated.ratings))}
-        />
-        <Button
-          kind="secondary"
-          label={t(rateText.skip)}
-          testID="skip-rating"
-          style={styles.skip}
-          onPress={skip}
-        />
-      </Row>
-    </>
+    <Row>
+      <Button
+        label={t(commonText.save)}
+        testID="save-rating"
+        disabled={verdict.ratings.length === 0 && !verdict.forGuests}
+        style={styles.save}
+        onPress={() => save(adjust(rated, rated.ratings))}
+      />
+      <Button
+        kind="secondary"
+        label={t(rateText.skip)}
+        testID="skip-rating"
+        style={styles.skip}
+        onPress={skip}
+      />
+    </Row>
   );
 
   return (
     <Page title={t(tasteText.howWasIt)} onBack={skip} footer={footer}>
       <Column gap="sm">
+        <ReadyBanner />
         <Text variant="caption" color="inkMuted">
           {joinNames(brew.brandName, brew.typeName, brew.doseLabel)}
         </Text>
-        <RatingChips verdict={verdict} onChange={change} />
+        <RatingChips verdict={verdict} onChange={answer} />
         {dose && !verdict.forGuests ? (
           <>
             <DosePreview dose={dose} brew={brew} rated={rated} />
@@ -108,7 +77,7 @@ export function RateForm({ brew, history }: { brew: Brew; history: RatedBrew[] }
             title={t(brewText.forGuests)}
             testID="rate-for-guests"
             checked={verdict.forGuests}
-            onChange={(forGuests) => change({ ...verdict, forGuests })}
+            onChange={(forGuests) => answer({ ...verdict, forGuests })}
           />
         </Card>
       </Column>

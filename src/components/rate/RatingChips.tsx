@@ -1,6 +1,3 @@
-import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
-import { StyleSheet } from 'react-native';
-
 import { MAIN_RATINGS, SECONDARY_RATINGS, type Rating } from '@tea/core/model/recipe';
 import { isComplaint } from '@tea/core/taste/axes';
 import { sayRating } from '@tea/core/taste/sayRating';
@@ -9,13 +6,14 @@ import { tasteText } from '@tea/core/text/messages/taste';
 import { useText } from '@/hooks/useText';
 import { Chip } from '../ui/Chip';
 import { Column, Wrap } from '../ui/layout';
-import { radius } from '../ui/theme';
+import { makeStyles, radius, space } from '../ui/theme';
 import { RatingTile } from './RatingTile';
 
 type Props = { verdict: Verdict; onChange: (verdict: Verdict) => void };
 
 export function RatingChips({ verdict, onChange }: Props) {
   const t = useText();
+  const styles = useStyles();
   const complaints = verdict.ratings.filter(isComplaint);
   const chipFor = (rating: Rating) => ({
     label: sayRating(t, rating),
@@ -33,35 +31,28 @@ export function RatingChips({ verdict, onChange }: Props) {
       </Wrap>
       <Wrap>
         {SECONDARY_RATINGS.map(chipFor).map((chip) => (
+          <Chip key={chip.testID} {...chip} style={!chip.selected && styles.quiet} />
+        ))}
+
+        {complaints.map((complaint) => (
           <Chip
-            key={chip.testID}
-            {...chip}
-            style={[styles.secondary, !chip.selected && styles.quiet]}
+            key={complaint}
+
+            label={sayRating(t, complaint, true)}
+            selected={verdict.very.includes(complaint)}
+            testID={`very-${complaint}`}
+            style={[styles.very, !verdict.very.includes(complaint) && styles.offered]}
+            onPress={() => onChange(withVeryToggled(verdict, complaint))}
           />
         ))}
       </Wrap>
-      {complaints.length > 0 && (
-        <Wrap>
-          {complaints.map((complaint) => (
-            <Chip
-              key={complaint}
-              icon={ChevronsUp}
-              label={sayRating(t, complaint, true)}
-              selected={verdict.very.includes(complaint)}
-              testID={`very-${complaint}`}
-              style={styles.very}
-              onPress={() => onChange(withVeryToggled(verdict, complaint))}
-            />
-          ))}
-        </Wrap>
-      )}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((colors) => ({
   tiles: { alignItems: 'stretch' },
-  secondary: { flexGrow: 1, minWidth: '40%' },
   quiet: { backgroundColor: 'transparent' },
-  very: { borderRadius: radius.round },
-});
+  very: { borderRadius: radius.round, borderColor: colors.teaInk, paddingHorizontal: space.sm },
+  offered: { borderStyle: 'dashed' },
+}));

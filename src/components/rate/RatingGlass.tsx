@@ -19,12 +19,12 @@ const LEAF = 'M43 28c-2-8 3-12 10-13 1 8-2 13-10 13zm-1.5 2.5L49 20.5';
 
 /** The tea keeps its own colour in both themes. */
 const LOOKS: Record<MainRating, { tea: string; beside?: string }> = {
-  heavy: { tea: '#6E1404' },
+  heavy: { tea: '#7C1705' },
   balanced: { tea: '#B5480C' },
   light: { tea: '#EBB862' },
   sweet: { tea: '#B5480C', beside: SUGAR_CUBES },
   justRight: { tea: '#A52F06', beside: SPARKLES },
-  bitter: { tea: '#3B1D0C', beside: LEAF },
+  bitter: { tea: '#4A2510', beside: LEAF },
 };
 
 /** An istikana that looks the way the rating tastes. */

@@ -1,9 +1,10 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { Fragment } from 'react';
 import { View } from 'react-native';
 
 import type { RatedBrew, Recipe } from '@tea/core/model/recipe';
-import { changedAxes } from '@tea/core/taste/axes';
+import { askOf, AXES, isSameRecipe } from '@tea/core/taste/axes';
 import { sayReason } from '@tea/core/taste/sayReason';
 import { sayValues } from '@tea/core/taste/sayValues';
 import { suggest } from '@tea/core/taste/suggest';
@@ -24,21 +25,28 @@ export function SuggestionOffer({ history, rated, onTake }: Props) {
   if (!suggestion) return null;
 
   const { recipe, reasons } = suggestion;
-  const moved = changedAxes(rated, recipe);
+  const isKept = isSameRecipe(rated, recipe);
   return (
     <Touchable testID="take-suggestion" style={styles.offer} onPress={() => onTake(recipe)}>
       <Icon glyph={Lightbulb} color="brassInk" />
       <View style={styles.words}>
-        <Text variant="strong">
-          {moved.length > 0
-            ? t(rateText.tryValues, { values: sayValues(t, recipe, moved) })
-            : t(rateText.keepIt)}
-        </Text>
-        {reasons.map((reason) => (
-          <Text key={reason.axis} variant="caption" color="inkMuted">
-            {sayReason(t, reason)}
-          </Text>
-        ))}
+        {isKept && <Text variant="strong">{t(rateText.keepIt)}</Text>}
+        {AXES.filter((axis) => askOf(rated.ratings, axis) !== 0).map((axis) => {
+          const reason = reasons.find((each) => each.axis === axis);
+          const step = recipe[axis] === rated[axis] ? rateText.keepValue : rateText.tryValue;
+          return (
+            <Fragment key={axis}>
+              {!isKept && (
+                <Text variant="strong">{t(step, { value: sayValues(t, recipe, [axis]) })}</Text>
+              )}
+              {reason && (
+                <Text variant="caption" color="inkMuted">
+                  {sayReason(t, reason)}
+                </Text>
+              )}
+            </Fragment>
+          );
+        })}
       </View>
       <Icon glyph={ChevronLeft} color="brassInk" />
     </Touchable>

@@ -11,7 +11,6 @@ const repeatedInDialect = {
 
 export const rateText = defineMessages('rate', {
   skip: { en: 'Skip for now', msa: 'لاحقًا', ae: 'مب الحين', gulf: 'بعدين' },
-  silence: { en: 'Stop the ring', msa: 'إيقاف الرنين', ae: 'نسكّت الرنّة', gulf: 'نوقّف الرنّة' },
   saved: {
     en: 'The rating is saved',
     msa: 'حُفظ التقييم. بالهناء والشفاء.',
@@ -63,11 +62,12 @@ export const rateText = defineMessages('rate', {
     gulf: 'هالوزنة مو في دفتري، فبنحفظ التقييم بس.',
   },
 
-  tryValues: {
-    en: 'Try {values}',
-    msa: 'لنجرّب: {values}',
-    ae: 'نجرّب {values}',
-    gulf: 'نجرّب {values}',
+  tryValue: { en: 'Try {value}', msa: 'لنجرّب: {value}', ae: 'نجرّب {value}', gulf: 'نجرّب {value}' },
+  keepValue: {
+    en: 'Keep {value}',
+    msa: 'بلا تغيير: {value}',
+    ae: 'نخلّي {value}',
+    gulf: 'نخلّي {value}',
   },
   keepIt: {
     en: 'Keep the dose as it is',

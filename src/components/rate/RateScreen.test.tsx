@@ -1,0 +1,31 @@
+import { act, screen, waitFor } from 'expo-router/testing-library';
+
+import { databaseFile } from '@/redux/services/database/databaseFile';
+import { selectRecords } from '@/redux/services/database/records';
+import { fill, renderApp, tap } from '../testing/renderApp';
+
+const expectTeaGrams = (grams) =>
+  waitFor(() => expect(screen.getByTestId('tea-grams')).toHaveTextContent(grams));
+
+test('acceptance 5: a whole brew rated "heavy" leaves 9.5 g/L and one entry, also after a relaunch', async () => {
+  await renderApp();
+  await tap('onboarding-next', 'onboarding-next', 'add-first-tea');
+  await fill({ brand: 'Sample Tea', type: 'Red', tea: '10', sugar: '40' });
+  await tap('save-dose');
+  await fill({ water: '1000' });
+  await tap('start-brew');
+  await screen.findByTestId('pause');
+
+  jest.setSystemTime(Date.now() + 300_000);
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+  await tap('chip-heavy', 'save-rating');
+  await expectTeaGrams('9.5');
+
+  screen.unmount();
+  await renderApp();
+  await expectTeaGrams('9.5');
+  const database = await databaseFile.open();
+  expect(await database.read((sql) => selectRecords(sql, 'brews', 'TRUE'))).toMatchObject([
+    { waterMl: 1000, teaG: 10, sugarG: 40, steepSec: 300, ratings: ['heavy'] },
+  ]);
+});
