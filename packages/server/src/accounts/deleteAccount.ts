@@ -17,12 +17,13 @@ async function forgetAddress(tx: Db, email: string) {
 /** Gives Apple's token, if the account had one, for the caller to revoke. */
 export function deleteAccount(db: Db, userId: string) {
   return db.transaction(async (tx) => {
+    // First, since it takes the lock that community writes hold while they wait for the user's row.
+    await forgetMember(tx, userId);
     const isThisUser = eq(users.id, userId);
     // The lock holds off the user's other requests, which could add rows meanwhile.
     const [user] = await tx.select().from(users).where(isThisUser).for('update');
     if (!user) return null;
 
-    await forgetMember(tx, userId);
     await tx.delete(users).where(isThisUser);
     await tx.delete(quotas).where(eq(quotas.holder, userId));
     if (user.email) await forgetAddress(tx, user.email);
