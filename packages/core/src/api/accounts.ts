@@ -56,7 +56,7 @@ export const accountRoutes = {
     summary: 'Mails a one-time code',
     access: 'none',
     body: emailForm,
-    reply: z.object({ expiresInSec: z.number() }),
+    reply: z.object({ isInOutbox: z.boolean().describe('The server has no SMTP_URL') }),
   },
   'POST /auth/nonce': {
     summary: 'A single-use nonce for the provider, and a verifier to keep until sign-in',

@@ -8,4 +8,4 @@ export type SocketGreeting = { accessToken: string };
 /** The close code for a token that is wrong or has expired, or whose session has ended. */
 export const SOCKET_UNAUTHORIZED = 4401;
 
-export type SocketEvent = { type: 'ready' } | { type: 'sync'; cursor: string } | CommunityEvent;
+export type SocketEvent = { type: 'ready' } | { type: 'sync' } | { type: 'role' } | CommunityEvent;

@@ -2,7 +2,7 @@
 
 export const PROVIDER_CALLBACK_PATH = '/auth/callback';
 
-export const PROVIDER_RETURN_ROUTE = 'signed-in';
+export const PROVIDER_RETURN_ROUTE = 'account';
 
 /** A `state` that begins with this comes from the phone app. */
 export const PHONE_STATE_PREFIX = 'phone.';

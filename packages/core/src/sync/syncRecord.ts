@@ -1,4 +1,10 @@
-import type { RecordKind, RecordOf } from '../model/recordSet';
+import {
+  RECORD_KINDS,
+  type AnyRecord,
+  type RecordKind,
+  type RecordOf,
+  type RecordSet,
+} from '../model/recordSet';
 
 /** A record as it travels. */
 export type SyncRecord = {
@@ -15,3 +21,15 @@ export function parentIdOf({ kind, record }: SyncRecord): string | null {
 
 export const restated = (entry: SyncRecord, changes: { updatedAt: number; deleted?: boolean }) =>
   ({ kind: entry.kind, record: { ...entry.record, ...changes } }) as SyncRecord;
+
+/** Parents come before their children. */
+export const entriesOf = (records: RecordSet) =>
+  RECORD_KINDS.flatMap((kind) =>
+    (records[kind] ?? []).map((record) => ({ kind, record }) as SyncRecord),
+  );
+
+export function recordSetOf(entries: SyncRecord[]): RecordSet {
+  const records: { [Kind in RecordKind]?: AnyRecord[] } = {};
+  for (const { kind, record } of entries) (records[kind] ??= []).push(record);
+  return records as RecordSet;
+}

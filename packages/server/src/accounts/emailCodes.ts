@@ -13,7 +13,7 @@ import { emailIdentity } from './saveUser';
 import { emailCodes } from './schema';
 import { hashOf } from './secrets';
 
-export const CODE_LIFE_SEC = 600;
+const CODE_LIFE_MS = 10 * 60_000;
 const MAX_TRIES = 5;
 
 const t = createTranslator(DEFAULT_VOICE);
@@ -25,7 +25,7 @@ export async function issueEmailCode(db: Db, email: string) {
   const fresh = {
     codeHash: hashOf(code),
     tries: 0,
-    expiresAt: new Date(Date.now() + CODE_LIFE_SEC * 1000),
+    expiresAt: new Date(Date.now() + CODE_LIFE_MS),
   };
   await db
     .insert(emailCodes)

@@ -147,8 +147,8 @@ test('a provider without settings is off, and one that is down is told apart', a
 });
 
 test.each([
-  ['abc', '/signed-in#state=abc&id_token=t'],
-  ['phone.abc', 'teacompanion://signed-in#state=phone.abc&id_token=t'],
+  ['abc', '/account#state=abc&id_token=t'],
+  ['phone.abc', 'teacompanion://account#state=phone.abc&id_token=t'],
 ])("the provider's post with state %s is passed on to the app", async (state, location) => {
   const reply = await server.app.inject({
     method: 'POST',

@@ -8,7 +8,7 @@ import { routesOf } from '../http/routesOf';
 import { createMailer } from '../mail/createMailer';
 import type { AppleGrants } from './createAppleGrants';
 import { createIdTokenVerifier } from './createIdTokenVerifier';
-import { CODE_LIFE_SEC, issueEmailCode, redeemEmailCode } from './emailCodes';
+import { issueEmailCode, redeemEmailCode } from './emailCodes';
 import { issueNonce } from './nonces';
 import type { ProviderAddresses } from './providerAddresses';
 import { readAccount } from './readAccount';
@@ -46,7 +46,7 @@ export async function signInApi(app: FastifyInstance, { providers, appleGrants }
         app.log.error({ err }, 'a sign-in code could not be mailed');
         throw new Refusal(503, accountErrorText.mailFailed);
       });
-      return { expiresInSec: CODE_LIFE_SEC };
+      return { isInOutbox: !settings.SMTP_URL };
     },
     { config: { rateLimit: { max: Math.ceil(settings.REQUESTS_PER_MINUTE * MAIL_RATE_SHARE) } } },
   );

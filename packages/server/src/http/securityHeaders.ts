@@ -23,8 +23,6 @@ export function securityHeaders({ MAP_TILE_URL, PUBLIC_URL }: Settings): Fastify
         frameAncestors: ["'none'"],
       },
     },
-    // A provider's sign-in window comes back to our page, and must still find its opener.
-    crossOriginOpenerPolicy: false,
     // Tile servers ask to know which site is calling.
     referrerPolicy: { policy: 'strict-origin' },
     strictTransportSecurity: PUBLIC_URL?.startsWith('https:') ?? false,

@@ -64,7 +64,7 @@ async function store(
 
   const version = after + rows.length;
   await tx.update(syncCounters).set({ version }).where(eq(syncCounters.userId, userId));
-  await notifyUser(tx, userId, { type: 'sync', cursor: String(version) });
+  await notifyUser(tx, userId, { type: 'sync' });
 }
 
 function receiptFor(sent: SyncRecord | null, byId: Map<string, SyncRecord>): Receipt {

@@ -44,6 +44,11 @@ export const apiErrorText = defineMessages('apiErrors', {
     msa: 'بلغنا الحد اليومي. يمكن إعادة المحاولة غدًا',
     ae: 'وصلنا حدّ اليوم. نجرّب باجر',
   },
+  deviceError: {
+    en: 'Something went wrong on this device',
+    msa: 'حدث خلل في هذا الجهاز',
+    ae: 'استوى خلل في هالجهاز',
+  },
   serverError: {
     en: 'Something went wrong on the server',
     msa: 'حدث خلل في الخادم',
