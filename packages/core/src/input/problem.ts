@@ -7,6 +7,10 @@ export type Problem =
   | 'notWhole'
   | 'tooPrecise'
   | 'taken'
+  | 'notPhone'
+  | 'notInstagram'
+  | 'notDate'
+  | 'endsBeforeStart'
   | `tooLong:${number}`
   | `outOfRange:${number}:${number}`;
 

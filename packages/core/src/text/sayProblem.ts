@@ -14,6 +14,10 @@ export function sayProblem(t: Translator, problem: string): string {
     case 'notWhole':
     case 'tooPrecise':
     case 'taken':
+    case 'notPhone':
+    case 'notInstagram':
+    case 'notDate':
+    case 'endsBeforeStart':
       return t(problemText[kind]);
     default:
       return t(problemText.invalid);

@@ -31,6 +31,30 @@ export const problemText = defineMessages('problems', {
     ae: 'هالاسم موجود من قبل',
     gulf: 'هالاسم موجود من قبل',
   },
+  notPhone: {
+    en: 'This is not a phone number',
+    msa: 'رقم الهاتف غير صحيح',
+    ae: 'رقم التلفون مب صح',
+    gulf: 'رقم التلفون مو صح',
+  },
+  notInstagram: {
+    en: 'This is not an Instagram account',
+    msa: 'حساب إنستغرام غير صحيح',
+    ae: 'حساب الإنستغرام مب صح',
+    gulf: 'حساب الإنستغرام مو صح',
+  },
+  notDate: {
+    en: 'This is not a date',
+    msa: 'التاريخ غير صحيح',
+    ae: 'التاريخ مب صح',
+    gulf: 'التاريخ مو صح',
+  },
+  endsBeforeStart: {
+    en: 'The end is before the start',
+    msa: 'تاريخ النهاية يسبق تاريخ البداية',
+    ae: 'ما يستوي النهاية قبل البداية',
+    gulf: 'ما يصير النهاية قبل البداية',
+  },
   tooLong: {
     en: 'Too long. The limit in characters is {max}',
     msa: 'النص طويل. الحد الأقصى للأحرف {max}',
