@@ -6,6 +6,7 @@ import type { systemRoutes } from '@tea/core/api/system';
 import { selectAccount, socketEventReceived } from './accountSlice';
 import type { Services } from './services/createServices';
 import { failureOf, type Failure } from './services/network/ApiError';
+import { announceInjection } from './sliceInjection';
 import { lazyMiddleware, rootReducer, type RootState } from './store';
 
 /** Gives the function that makes an endpoint's `queryFn` from one of a contract's routes. */
@@ -61,3 +62,4 @@ declare module './store' {
 
 rootReducer.inject(api);
 lazyMiddleware.addMiddleware(keepCacheCurrent, api.middleware);
+announceInjection();

@@ -13,6 +13,7 @@ import { committed, launched } from '../events';
 import { readState } from '../services/database/state';
 import { failureOf } from '../services/network/ApiError';
 import { backoffMs } from '../services/network/backoffMs';
+import { hearOfInjections } from '../sliceInjection';
 import type { RootState, StartListening } from '../store';
 import { syncAccount, syncNow, updateMembership } from '../syncThunks';
 
@@ -29,6 +30,7 @@ export function listenForAccount(listen: StartListening) {
   listen({
     actionCreator: launched,
     effect: async (_, { dispatch, extra }) => {
+      hearOfInjections(dispatch);
       const stored = await extra.database.read((sql) => readState<Membership>(sql, MEMBERSHIP_KEY));
       if (stored) dispatch(membershipChanged(stored));
     },
