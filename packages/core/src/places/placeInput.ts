@@ -10,17 +10,15 @@ import { COUNTRY_BOUNDS } from './countries';
 import { endsBefore, type LocalTime } from './localTime';
 import { parseLocalTime } from './parseLocalTime';
 
-export const MAX_DETAIL_CHARS = 200;
+const MAX_DETAIL_CHARS = 200;
 
-export type PlaceProblem = Problem | 'notPhone' | 'notInstagram' | 'notDate' | 'endsBeforeStart';
-
-function refuse(context: z.RefinementCtx, problem: PlaceProblem) {
+function refuse(context: z.RefinementCtx, problem: Problem) {
   context.addIssue(problem);
   return z.NEVER;
 }
 
 /** Text with one right spelling, which `parse` gives. Empty text is null. */
-const spelled = (parse: (text: string) => string | undefined, problem: PlaceProblem) =>
+const spelled = (parse: (text: string) => string | undefined, problem: Problem) =>
   line(MAX_DETAIL_CHARS)
     .nullish()
     .transform((text, context) => (text ? (parse(text) ?? refuse(context, problem)) : null));
@@ -42,7 +40,7 @@ const described = {
 
 const datesInOrder = z.refine<Record<'startsAt' | 'endsAt', LocalTime | null>>(
   ({ startsAt, endsAt }) => !startsAt || !endsAt || !endsBefore(endsAt, startsAt),
-  { path: ['endsAt'], error: 'endsBeforeStart' satisfies PlaceProblem },
+  { path: ['endsAt'], error: 'endsBeforeStart' satisfies Problem },
 );
 
 /** What a member sends. It has a pin only if its address was picked from the search. */
@@ -70,4 +68,5 @@ export const listingSchema = z
   })
   .check(datesInOrder);
 
+export type Suggestion = z.output<typeof suggestionSchema>;
 export type Listing = z.output<typeof listingSchema>;

@@ -11,12 +11,16 @@ import { readPlacesTable } from './readPlacesTable';
 import { readRows, RowFault, type Row } from './readRows';
 import { readTextFile } from './readTextFile';
 import { importKeyOf, saveListings } from './saveListings';
+import { dateOrderOf } from './spreadsheetDates';
 
 async function distinctListings(columns: string[], rows: Row[], inBatches: InBatches) {
+  const order = dateOrderOf(
+    rows.flatMap(({ cells }) => cells.filter((_, at) => /^(starts|ends)_at$/.test(columns[at] ?? ''))),
+  );
   const seen = new Map<string, { line: number; listing: Listing }>();
 
   function readIfNew({ line, cells }: Row) {
-    const listing = readListing(columns, cells);
+    const listing = readListing(columns, cells, order);
     const key = importKeyOf(listing);
     const earlier = seen.get(key);
     if (earlier && !isDeepStrictEqual(earlier.listing, listing)) {

@@ -58,6 +58,25 @@ describe('import-places', () => {
     expect(await listed()).toEqual([]);
   });
 
+  const runEvent = (dates) => run('name,category,lat,lon,starts_at,ends_at', `Fair,event,25,55,${dates}`);
+
+  test.each([
+    '01/03/2099,25/03/2099 18:30',
+    '3/1/2099,3/25/2099 6:30 PM',
+    '٠١.٠٣.٢٠٩٩,٢٥.٠٣.٢٠٩٩ ١٨:٣٠',
+    '1-Mar-2099,"March 25, 2099 18:30"',
+  ])('dates saved as %s are read', async (dates) => {
+    await runEvent(dates);
+    expect(await listed()).toMatchObject([{ startsAt: '2099-03-01', endsAt: '2099-03-25T18:30' }]);
+  });
+
+  test.each(['01/03/2099,02/03/2099', '13/03/2099,03/25/2099'])(
+    'the order of day and month in %s is not guessed',
+    async (dates) => {
+      await expect(runEvent(dates)).rejects.toThrow(/Line 2: starts_at .* write it as 2027-03-01/);
+    },
+  );
+
   test('a misspelt column is pointed out', async () => {
     expect(await run(HEADER.replace('consented', 'consent'), KARAK)).toContain('ignored: consent.');
   });
@@ -119,7 +138,7 @@ describe('import-areas', () => {
   });
 
   test.each([
-    ['name,category,lat,lon', 'Line 5: it has 1 of the 19'],
+    ['name,category,lat,lon', 'Line 5: a GeoNames row has 19 tab-separated columns, not 1'],
     [FILE[0].replace('AE', 'OM'), 'Line 5: its country is not AE'],
     [FILE[0].replace('25.2', 'north'), 'Line 5: its latitude or longitude is not a number'],
   ])('bad row %# is named by line, and nothing is imported', async (row, fault) => {

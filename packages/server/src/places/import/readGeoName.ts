@@ -32,7 +32,7 @@ function readDegrees(text = '') {
 /** The search's keys for one row of a GeoNames file: none if the row is no use as an address. */
 export function readGeoName(cells: string[]): AreaKey[] {
   if (cells.length < COLUMNS || isFilled(cells.slice(COLUMNS))) {
-    throw new RowFault(`it has ${cells.length} of the ${COLUMNS} tab-separated GeoNames columns`);
+    throw new RowFault(`a GeoNames row has ${COLUMNS} tab-separated columns, not ${cells.length}`);
   }
   const [id = '', ownName = '', asciiName = '', otherNames = '', ...rest] = cells.map(cleanLine);
   const [latitude, longitude, featureClass, featureCode, country, , emirateCode] = rest;

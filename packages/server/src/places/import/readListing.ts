@@ -2,6 +2,7 @@ import { cleanLine } from '@tea/core/input/cleanText';
 import { PLACE_CATEGORIES } from '@tea/core/places/categories';
 import { listingSchema, type Listing } from '@tea/core/places/placeInput';
 import { isFilled, RowFault } from './readRows';
+import { yearFirst, type DateOrder } from './spreadsheetDates';
 
 const YES = /^(true|yes|y|1|نعم)$/i;
 const NO = /^(false|no|n|0|لا|)$/i;
@@ -31,7 +32,7 @@ function explain(column: string, problem: string) {
 }
 
 /** One row of a places file, checked by the same rules as a moderator's form. */
-export function readListing(columns: string[], cells: string[]): Listing {
+export function readListing(columns: string[], cells: string[], order?: DateOrder): Listing {
   if (isFilled(cells.slice(columns.length))) {
     throw new RowFault('it has more cells than the header; quote a cell that holds the separator');
   }
@@ -40,8 +41,8 @@ export function readListing(columns: string[], cells: string[]): Listing {
     ...row,
     category: row.category?.toLowerCase().replace(/[ _]/, '-'),
     consented: readConsent(row.consented ?? ''),
-    startsAt: row.starts_at,
-    endsAt: row.ends_at,
+    startsAt: yearFirst(row.starts_at ?? '', order),
+    endsAt: yearFirst(row.ends_at ?? '', order),
   });
   if (data) return data;
 
