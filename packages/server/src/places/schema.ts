@@ -60,7 +60,6 @@ export const areaKeys = pgTable(
     lon: doublePrecision().notNull(),
   },
   (table) => [
-    index().on(table.area),
     // In byte order, the keys that share a beginning lie together whatever the database's locale.
     index('area_keys_search_index').on(table.kind, sql`key collate "C"`),
   ],

@@ -1,4 +1,4 @@
-import { inArray, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import type { Say } from '../../admin/adminCommand';
 import type { Db } from '../../database/database';
@@ -23,13 +23,12 @@ export async function importAreas(db: Db, path: string, say: Say) {
   const areas = read.filter((keys) => keys.length > 0);
 
   await db.transaction(async (tx) => {
+    const ids = areas.map(([key]) => key?.area);
+    await tx.delete(areaKeys).where(sql`${areaKeys.area} = any(${sql.param(ids)})`);
     for await (const batch of inBatches('Saving areas', areas)) {
-      const keys = batch.flat();
-      const ids = [...new Set(keys.map(({ area }) => area))];
-      await tx.delete(areaKeys).where(inArray(areaKeys.area, ids));
       // One JSON parameter is far quicker to build and send than one parameter a cell.
       await tx.execute(sql`insert into ${areaKeys}
-        select * from json_populate_recordset(null::${areaKeys}, ${JSON.stringify(keys)})`);
+        select * from json_populate_recordset(null::${areaKeys}, ${JSON.stringify(batch.flat())})`);
     }
   });
   // The embedded database gathers no statistics by itself, and the search's plan needs them.

@@ -15,7 +15,9 @@ import { dateOrderOf } from './spreadsheetDates';
 
 async function distinctListings(columns: string[], rows: Row[], inBatches: InBatches) {
   const order = dateOrderOf(
-    rows.flatMap(({ cells }) => cells.filter((_, at) => /^(starts|ends)_at$/.test(columns[at] ?? ''))),
+    rows.flatMap(({ cells }) =>
+      cells.filter((_, at) => /^(starts|ends)_at$/.test(columns[at] ?? '')),
+    ),
   );
   const seen = new Map<string, { line: number; listing: Listing }>();
 

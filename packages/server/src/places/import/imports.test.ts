@@ -58,7 +58,8 @@ describe('import-places', () => {
     expect(await listed()).toEqual([]);
   });
 
-  const runEvent = (dates) => run('name,category,lat,lon,starts_at,ends_at', `Fair,event,25,55,${dates}`);
+  const runEvent = (dates) =>
+    run('name,category,lat,lon,starts_at,ends_at', `Fair,event,25,55,${dates}`);
 
   test.each([
     '01/03/2099,25/03/2099 18:30',

@@ -8,13 +8,15 @@ export type DateOrder = 'dayFirst' | 'monthFirst';
 const YEAR_LAST = /^(\d{1,2}|[a-z]{3,9})[-/. ](\d{1,2}|[a-z]{3,9}),?[-/. ](\d{4})(\D.*)?$/;
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 
-const partsOf = (text: string) => YEAR_LAST.exec(toLatinDigits(cleanLine(text)).toLowerCase()) ?? [];
+const partsOf = (text: string) =>
+  YEAR_LAST.exec(toLatinDigits(cleanLine(text)).toLowerCase()) ?? [];
 
 const monthNamed = (word: string) => MONTHS.indexOf(word.slice(0, 3)) + 1;
 
 /** A day over 12 shows a file's order. Without one, or with both orders, it is unknown. */
 export function dateOrderOf(dates: string[]): DateOrder | undefined {
-  const hasDayAt = (part: number) => dates.some((date) => Number(partsOf(date)[part]) > MONTHS.length);
+  const hasDayAt = (part: number) =>
+    dates.some((date) => Number(partsOf(date)[part]) > MONTHS.length);
   const dayFirst = hasDayAt(1);
   if (dayFirst === hasDayAt(2)) return undefined;
   return dayFirst ? 'dayFirst' : 'monthFirst';
