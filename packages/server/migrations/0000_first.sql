@@ -191,7 +191,6 @@ CREATE INDEX "blocks_blocked_user_id_index" ON "blocks" USING btree ("blocked_us
 CREATE INDEX "reports_target_id_reporter_id_index" ON "reports" USING btree ("target_id","reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_created_at_index" ON "reports" USING btree ("created_at") WHERE status = 'open';--> statement-breakpoint
-CREATE INDEX "area_keys_area_index" ON "area_keys" USING btree ("area");--> statement-breakpoint
 CREATE INDEX "area_keys_search_index" ON "area_keys" USING btree ("kind",key collate "C");--> statement-breakpoint
 CREATE INDEX "places_status_created_at_index" ON "places" USING btree ("status","created_at");--> statement-breakpoint
 CREATE INDEX "places_author_id_index" ON "places" USING btree ("author_id");--> statement-breakpoint
