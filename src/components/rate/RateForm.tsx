@@ -14,6 +14,7 @@ import { useAppSelector } from '@/hooks/store';
 import { useRating } from '@/hooks/useRating';
 import { useText } from '@/hooks/useText';
 import { selectTea } from '@/redux/bookSlice';
+import { selectSteep } from '@/redux/steepSlice';
 import { Page } from '../common/Page';
 import { ReadyBanner } from '../timer/ReadyBanner';
 import { Banner } from '../ui/Banner';
@@ -30,6 +31,7 @@ import { SuggestionOffer } from './SuggestionOffer';
 export function RateForm({ brew, history }: { brew: Brew; history: RatedBrew[] }) {
   const t = useText();
   const dose = useAppSelector((state) => selectTea(state, brew.doseId)?.dose);
+  const isJustBrewed = useAppSelector((state) => selectSteep(state)?.brewId === brew.id);
   const { verdict, answer, save, skip, heldBack, cancel } = useRating(brew);
   const rated = ratedBrewOf({ ...brew, ...verdict });
 
@@ -55,10 +57,13 @@ export function RateForm({ brew, history }: { brew: Brew; history: RatedBrew[] }
   return (
     <Page title={t(tasteText.howWasIt)} onBack={skip} footer={footer}>
       <Column gap="sm">
-        <ReadyBanner />
-        <Text variant="caption" color="inkMuted">
-          {joinNames(brew.brandName, brew.typeName, brew.doseLabel)}
-        </Text>
+        {isJustBrewed ? (
+          <ReadyBanner />
+        ) : (
+          <Text variant="caption" color="inkMuted">
+            {joinNames(brew.brandName, brew.typeName, brew.doseLabel)}
+          </Text>
+        )}
         <RatingChips verdict={verdict} onChange={answer} />
         {dose && !verdict.forGuests ? (
           <>

@@ -13,6 +13,7 @@ const roundSeconds = (seconds: number) => Math.round(seconds / ROUND_TO_SEC) * R
  */
 export function nextSteep(cups: Cup[], last: Cup) {
   const insisted = last.very || streakOf(cups, last.ask) > 1;
+  // A time that has also passed without complaint is near the edge, and gets only Save's step.
   const isBorderline = cups.some(
     (cup) => cup.ask === 0 && (last.value - cup.value) * last.ask >= 0,
   );

@@ -13,9 +13,9 @@ export const rateText = defineMessages('rate', {
   skip: { en: 'Skip for now', msa: 'لاحقًا', ae: 'مب الحين', gulf: 'بعدين' },
   saved: {
     en: 'The rating is saved',
-    msa: 'حُفظ التقييم. بالهناء والشفاء.',
-    ae: 'حفظنا التقييم. هني وعافية.',
-    gulf: 'حفظنا التقييم. بالعافية.',
+    msa: 'حُفظ التقييم.',
+    ae: 'حفظنا التقييم.',
+    gulf: 'حفظنا التقييم.',
   },
 
   perLitre: { en: 'Per litre', msa: 'لكل لتر', ae: 'حق اللتر', gulf: 'لكل لتر' },
