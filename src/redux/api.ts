@@ -8,6 +8,7 @@ import type { Services } from './services/createServices';
 import { failureOf, type Failure } from './services/network/ApiError';
 import { announceInjection } from './sliceInjection';
 import { lazyMiddleware, rootReducer, type RootState } from './store';
+import { submissionSent } from './unsentSlice';
 
 /** Gives the function that makes an endpoint's `queryFn` from one of a contract's routes. */
 export const endpointsOf =
@@ -52,6 +53,7 @@ const keepCacheCurrent: Middleware =
     if (socketEventReceived.match(action) && action.payload.type !== 'sync') {
       dispatch(api.util.invalidateTags(['Community', 'Places']));
     }
+    if (submissionSent.match(action)) dispatch(api.util.invalidateTags(['Community']));
     return result;
   };
 

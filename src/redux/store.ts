@@ -14,6 +14,7 @@ import { alertsSlice } from './alertsSlice';
 import { bookSlice } from './bookSlice';
 import { entitlementSlice } from './entitlementSlice';
 import { listenForAccount } from './listeners/listenForAccount';
+import { listenForCommunity } from './listeners/listenForCommunity';
 import { listenForDevice } from './listeners/listenForDevice';
 import { listenForPremiumEnd } from './listeners/listenForPremiumEnd';
 import { listenForSteepEnd } from './listeners/listenForSteepEnd';
@@ -21,6 +22,7 @@ import { noticeSlice } from './noticeSlice';
 import type { Services } from './services/createServices';
 import { settingsSlice } from './settingsSlice';
 import { steepSlice } from './steepSlice';
+import { unsentSlice } from './unsentSlice';
 
 /** Slices that load with their screens add themselves here, and to `rootReducer`. */
 // eslint-disable-next-line @typescript-eslint/no-empty-object-type
@@ -34,6 +36,7 @@ export const rootReducer = combineSlices(
   noticeSlice,
   settingsSlice,
   steepSlice,
+  unsentSlice,
 ).withLazyLoadedSlices<LazySlices>();
 
 export const lazyMiddleware = createDynamicMiddleware();
@@ -55,6 +58,7 @@ export function makeStore(services: Services) {
     listenForPremiumEnd,
     listenForDevice,
     listenForAccount,
+    listenForCommunity,
   ]) {
     listen(listeners.startListening);
   }

@@ -8,7 +8,7 @@ import { STARS, STATUSES } from '../model/review';
 import { searchKey } from '../text/searchKey';
 import type { Routes } from './contract';
 import { nameCursor, pageOf, timeCursor } from './paging';
-import { reviewItem, sharedRecipe } from './reviewItem';
+import { sharedRecipe, submittedItem } from './reviewItem';
 
 const listed = { id: z.string(), status: z.enum(STATUSES), authorId: z.string().nullable() };
 
@@ -101,7 +101,7 @@ export const communityRoutes = {
     summary: 'All that the caller has submitted, newest first',
     access: 'member',
     query: byTime,
-    reply: pageOf(reviewItem),
+    reply: pageOf(submittedItem),
   },
   'POST /ratings': {
     summary: 'Gives stars to a type of which the caller has synced a brew',

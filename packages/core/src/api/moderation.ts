@@ -1,17 +1,13 @@
 import { z } from 'zod';
 
-import { paragraph, requiredLine } from '../input/fields';
-import type { Problem } from '../input/problem';
+import { requiredLine } from '../input/fields';
+import { reason } from '../input/reasonForm';
 import { MAX_CHARS } from '../model/ranges';
 import { id } from '../model/records';
 import { REPORT_STATUSES, TARGET_TYPES } from '../model/review';
 import type { Routes } from './contract';
 import { pageOf, timeCursor } from './paging';
-import { reviewItem } from './reviewItem';
-
-const reason = paragraph(MAX_CHARS.reason).min(1, 'required' satisfies Problem);
-
-export const reasonForm = z.object({ reason });
+import { reportedItem, submittedItem } from './reviewItem';
 
 const query = z.object({ cursor: timeCursor });
 const target = { targetType: z.enum(TARGET_TYPES), targetId: id };
@@ -39,19 +35,16 @@ const blockedUser = z.object({
   createdAt: z.number(),
 });
 
-const reportedItem = reviewItem.extend({ kind: target.targetType, reasons: z.array(z.string()) });
-
 export type Submitted = z.infer<typeof tea | typeof place | typeof displayName>;
 export type OwnReport = z.infer<typeof ownReport>;
 export type BlockedUser = z.infer<typeof blockedUser>;
-export type ReportedItem = z.infer<typeof reportedItem>;
 
 const queueOf = (what: string) =>
   ({
     summary: `Pending ${what}, oldest first`,
     access: 'moderator',
     query,
-    reply: pageOf(reviewItem),
+    reply: pageOf(submittedItem),
   }) as const;
 
 export const moderationRoutes = {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { STATUSES, SUBMISSION_KINDS } from '../model/review';
+import { STATUSES, SUBMISSION_KINDS, TARGET_TYPES } from '../model/review';
 
 export const sharedRecipe = z.object({
   teaGPerL: z.number(),
@@ -11,8 +11,7 @@ export const sharedRecipe = z.object({
 });
 
 /** Anything that is submitted or reported, as its author and the moderators see it. */
-export const reviewItem = z.object({
-  kind: z.enum([...SUBMISSION_KINDS, 'user']),
+const reviewItem = z.object({
   id: z.string(),
   status: z.enum(STATUSES),
   names: z.array(z.string()).describe('For a type or a dose: the brand, then the type'),
@@ -22,4 +21,10 @@ export const reviewItem = z.object({
   createdAt: z.number(),
 });
 
-export type ReviewItem = z.infer<typeof reviewItem>;
+export const submittedItem = reviewItem.extend({ kind: z.enum(SUBMISSION_KINDS) });
+
+export const reportedItem = reviewItem.extend({ kind: z.enum(TARGET_TYPES), reasons: z.array(z.string()) });
+
+export type SubmittedItem = z.infer<typeof submittedItem>;
+export type ReportedItem = z.infer<typeof reportedItem>;
+export type ReviewItem = SubmittedItem | ReportedItem;

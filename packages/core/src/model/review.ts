@@ -17,7 +17,7 @@ export const REPORT_STATUSES = ['open', 'actioned', 'dismissed'] as const;
 export type ReportStatus = (typeof REPORT_STATUSES)[number];
 export type ReportOutcome = Exclude<ReportStatus, 'open'>;
 
-/** Each kind has a queue, named by its plural. */
-export type Queue = `${SubmissionKind | 'report'}s`;
+export const QUEUES = ['brands', 'types', 'doses', 'places', 'names', 'reports'] as const;
+export type Queue = (typeof QUEUES)[number];
 
 export const STARS = { min: 1, max: 5 };

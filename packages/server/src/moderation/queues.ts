@@ -32,17 +32,17 @@ const isOpen = eq(reports.status, 'open');
 
 const listItems = (db: Db, where: SQL | undefined, time: TimeOrder, cursor?: string) =>
   db
-    .select(itemFields)
+    .select({ ...itemFields, kind: sql<SubmissionKind>`${kind}` })
     .from(items)
     .leftJoin(users, isAuthor)
-    .where(and(where, time.isAfterCursor(items)))
+    .where(and(where, ne(kind, 'user'), time.isAfterCursor(items)))
     .orderBy(...time.order(items))
     .limit(PAGE_LIMIT)
     .execute(time.at(cursor))
     .then(pageByTime);
 
 export const listSubmittedBy = (db: Db, userId: string, cursor?: string) =>
-  listItems(db, and(eq(authorId, userId), ne(kind, 'user')), newestFirst, cursor);
+  listItems(db, eq(authorId, userId), newestFirst, cursor);
 
 export const listPending = (db: Db, wanted: SubmissionKind, cursor?: string) =>
   listItems(db, and(eq(kind, wanted), isPending), oldestFirst, cursor);

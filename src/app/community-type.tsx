@@ -1,0 +1,1 @@
+export { TypeScreen as default } from '@/components/community/TypeScreen';
