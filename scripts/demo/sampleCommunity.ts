@@ -24,7 +24,10 @@ const recipe = (teaGPerL: number, sugarGPerL: number, minutes: number, milkMlPer
 });
 
 async function addSamples(tx: Db) {
-  async function member(name: string, column: 'displayName' | 'pendingDisplayName' = 'displayName') {
+  async function member(
+    name: string,
+    column: 'displayName' | 'pendingDisplayName' = 'displayName',
+  ) {
     const user = { issuer: ISSUER, subject: name, [column]: asSample(name) };
     return onlyRow(await tx.insert(users).values(user).returning()).id;
   }

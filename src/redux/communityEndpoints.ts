@@ -23,7 +23,7 @@ export const paged = {
   ...shared,
   infiniteQueryOptions: {
     initialPageParam: '',
-    getNextPageParam: <Page extends PageOf<unknown>>({ next }: Page) => next,
+    getNextPageParam: ({ next }: PageOf<unknown>) => next,
   },
 };
 

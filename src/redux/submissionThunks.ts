@@ -37,7 +37,8 @@ const changeUnsent =
     }
   };
 
-export const dropUnsent = (id: string) => changeUnsent((all) => all.filter((each) => each.id !== id));
+export const dropUnsent = (id: string) =>
+  changeUnsent((all) => all.filter((each) => each.id !== id));
 
 /** Records which community type a type of the book is. A rating looks for brews by this. */
 export const linkType = (localTypeId: string, communityTypeId: string | null) =>
@@ -59,7 +60,9 @@ export const sendUnsent =
       return true;
     } catch (error) {
       const failure = failureOf(error);
-      await dispatch(changeUnsent((all) => all.map((each) => (each.id === id ? { ...each, failure } : each))));
+      await dispatch(
+        changeUnsent((all) => all.map((each) => (each.id === id ? { ...each, failure } : each))),
+      );
       return false;
     }
   };

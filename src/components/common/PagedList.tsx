@@ -20,12 +20,18 @@ type Props<Item> = {
 };
 
 /** A list from the server. It loads more as it is scrolled, and again when it is returned to. */
-export function PagedList<Item extends { id: string }>({ query, header, empty, renderItem }: Props<Item>) {
+export function PagedList<Item extends { id: string }>({
+  query,
+  header,
+  empty,
+  renderItem,
+}: Props<Item>) {
   const { data, error, isFetching, hasNextPage, isFetchNextPageError } = query;
   const pull = useAttempt();
   useOnReturn(query.refetch);
 
-  const items = error && !isFetchNextPageError ? undefined : data?.pages.flatMap((page) => page.items);
+  const items =
+    error && !isFetchNextPageError ? undefined : data?.pages.flatMap((page) => page.items);
   return (
     <List
       data={items}

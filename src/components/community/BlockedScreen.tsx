@@ -21,7 +21,13 @@ function BlockedCard({ user: { id, name, createdAt } }: { user: BlockedUser }) {
       detail={t(reportText.blockedOn, { date: sayDate(t, createdAt) })}
     >
       <CommunityFailure error={error} />
-      <Button kind="secondary" label={t(reportText.unblock)} busy={isLoading} testID="unblock" onPress={() => unblock(id)} />
+      <Button
+        kind="secondary"
+        label={t(reportText.unblock)}
+        busy={isLoading}
+        testID="unblock"
+        onPress={() => unblock(id)}
+      />
     </ItemCard>
   );
 }
@@ -31,7 +37,14 @@ function BlockedUsers() {
   return (
     <PagedList
       query={useBlockedInfiniteQuery()}
-      empty={<EmptyState icon={Ban} title={t(reportText.nobodyBlocked)} body={t(reportText.whereToFind)} testID="nobody-blocked" />}
+      empty={
+        <EmptyState
+          icon={Ban}
+          title={t(reportText.nobodyBlocked)}
+          body={t(reportText.whereToFind)}
+          testID="nobody-blocked"
+        />
+      }
       renderItem={(user) => <BlockedCard user={user} />}
     />
   );

@@ -41,7 +41,9 @@ export function BrandScreen() {
   return (
     <Page
       title={isolate(name)}
-      actions={<ReportAndBlock target={target} name={name} authorId={authorId} onBlocked={goBack} />}
+      actions={
+        <ReportAndBlock target={target} name={name} authorId={authorId} onBlocked={goBack} />
+      }
       scrolls={false}
     >
       <Types brandId={id} />

@@ -27,4 +27,6 @@ export function CatalogueRow({ kind, entry: { id, name, status }, detail }: Prop
   );
 }
 
-const styles = StyleSheet.create({ badge: { paddingHorizontal: space.lg, paddingBottom: space.md } });
+const styles = StyleSheet.create({
+  badge: { paddingHorizontal: space.lg, paddingBottom: space.md },
+});

@@ -7,7 +7,11 @@ export function CommunityFailure({ error }: { error?: { code?: string } }) {
   const t = useText();
   return (
     error && (
-      <Banner tone="error" testID={`failure-${error.code}`} text={sayApiError(t, error, communityErrorText)} />
+      <Banner
+        tone="error"
+        testID={`failure-${error.code}`}
+        text={sayApiError(t, error, communityErrorText)}
+      />
     )
   );
 }

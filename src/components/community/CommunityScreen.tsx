@@ -45,9 +45,19 @@ export function CommunityScreen() {
       actions={
         <>
           {account && (
-            <IconButton icon={Inbox} label={t(submissionText.mine)} testID="open-my-submissions" onPress={() => router.push('/my-submissions')} />
+            <IconButton
+              icon={Inbox}
+              label={t(submissionText.mine)}
+              testID="open-my-submissions"
+              onPress={() => router.push('/my-submissions')}
+            />
           )}
-          <IconButton icon={Plus} label={t(communityText.addTea)} testID="submit-tea" onPress={addTea} />
+          <IconButton
+            icon={Plus}
+            label={t(communityText.addTea)}
+            testID="submit-tea"
+            onPress={addTea}
+          />
         </>
       }
       scrolls={false}
@@ -58,7 +68,11 @@ export function CommunityScreen() {
           <>
             {!account && !brands.error && (
               <Banner text={t(communityText.guestsRead)}>
-                <Button kind="quiet" label={t(accountText.signIn)} onPress={() => router.push('/account')} />
+                <Button
+                  kind="quiet"
+                  label={t(accountText.signIn)}
+                  onPress={() => router.push('/account')}
+                />
               </Banner>
             )}
             <SearchField value={typed} onChange={setTyped} />

@@ -32,7 +32,13 @@ export function CommunitySection() {
     <Section title={t(tabText.community)}>
       <Card flush>
         {(account.isModerator ? FOR_MODERATORS : FOR_MEMBERS).map(({ screen, title, icon }) => (
-          <ListRow key={screen} icon={icon} title={t(title)} testID={`open-${screen}`} onPress={() => router.push(`/${screen}`)} />
+          <ListRow
+            key={screen}
+            icon={icon}
+            title={t(title)}
+            testID={`open-${screen}`}
+            onPress={() => router.push(`/${screen}`)}
+          />
         ))}
       </Card>
     </Section>

@@ -20,7 +20,10 @@ function Reports() {
       query={useMyReportsInfiniteQuery()}
       empty={<EmptyState icon={Flag} title={t(reportText.none)} body={t(reportText.whereToFind)} />}
       renderItem={({ targetType, reason, status, answer, createdAt }) => (
-        <ItemCard item={{ kind: targetType, names: [reason], recipe: null }} detail={sayDate(t, createdAt)}>
+        <ItemCard
+          item={{ kind: targetType, names: [reason], recipe: null }}
+          detail={sayDate(t, createdAt)}
+        >
           <Row testID={`report-${status}`}>
             <Badge label={t(reportText[status])} />
           </Row>

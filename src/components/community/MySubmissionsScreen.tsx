@@ -32,7 +32,9 @@ function Submissions() {
   return (
     <PagedList
       query={useMySubmissionsInfiniteQuery()}
-      header={unsent.map((each) => <UnsentCard key={each.id} unsent={each} />)}
+      header={unsent.map((each) => (
+        <UnsentCard key={each.id} unsent={each} />
+      ))}
       empty={unsent.length > 0 ? null : <NothingShared title={submissionText.none} />}
       renderItem={(item) => <SubmissionCard item={item} />}
     />

@@ -7,5 +7,12 @@ import { EmptyState } from '../ui/EmptyState';
 
 export function NothingShared({ title }: { title: Message }) {
   const t = useText();
-  return <EmptyState icon={Leaf} title={t(title)} body={t(communityText.howToShare)} testID="nothing-shared" />;
+  return (
+    <EmptyState
+      icon={Leaf}
+      title={t(title)}
+      body={t(communityText.howToShare)}
+      testID="nothing-shared"
+    />
+  );
 }

@@ -19,8 +19,18 @@ export function ReasonDialog({ send, ...dialog }: Props) {
     mode: 'onChange',
   });
   return (
-    <ServerConfirm {...dialog} send={async () => ((await trigger()) ? send(getValues('reason')) : null)}>
-      <FormField control={control} name="reason" label={t(reportText.reason)} multiline autoFocus testID="reason-input" />
+    <ServerConfirm
+      {...dialog}
+      send={async () => ((await trigger()) ? send(getValues('reason')) : null)}
+    >
+      <FormField
+        control={control}
+        name="reason"
+        label={t(reportText.reason)}
+        multiline
+        autoFocus
+        testID="reason-input"
+      />
     </ServerConfirm>
   );
 }

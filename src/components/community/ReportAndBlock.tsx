@@ -32,8 +32,11 @@ export function ReportAndBlock({ target, name, authorId, onBlocked }: Props) {
   if (authorId === account?.id) return null;
 
   const close = () => setOpen(undefined);
-  const actions: Action[] = authorId ? ['reportContent', 'reportAuthor', 'blockAuthor'] : ['reportContent'];
-  const reported: Target = open === 'reportAuthor' && authorId ? { targetType: 'user', targetId: authorId } : target;
+  const actions: Action[] = authorId
+    ? ['reportContent', 'reportAuthor', 'blockAuthor']
+    : ['reportContent'];
+  const reported: Target =
+    open === 'reportAuthor' && authorId ? { targetType: 'user', targetId: authorId } : target;
 
   async function blockAuthor(blockedUserId: string) {
     const outcome = await block({ body: { blockedUserId } });

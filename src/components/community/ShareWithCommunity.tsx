@@ -28,7 +28,12 @@ export function ShareWithCommunity({ tea: { brand, type, dose } }: { tea: Tea })
 
   return (
     <>
-      <ListRow icon={Users} title={t(submissionText.submit)} testID="share-with-community" onPress={asMember(() => setAsking(true))} />
+      <ListRow
+        icon={Users}
+        title={t(submissionText.submit)}
+        testID="share-with-community"
+        onPress={asMember(() => setAsking(true))}
+      />
       {isAsking && account && (
         <Confirm
           title={t(submissionText.submit)}

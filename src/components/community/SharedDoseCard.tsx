@@ -52,7 +52,12 @@ export function SharedDoseCard({ type, dose, onBlocked }: Props) {
           <Text>{sayRecipe(t, dose.recipe)}</Text>
           {dose.status === 'pending' && <StatusBadge status={dose.status} />}
         </Column>
-        <ReportAndBlock target={{ targetType: 'dose', targetId: dose.id }} name={author} authorId={dose.authorId} onBlocked={onBlocked} />
+        <ReportAndBlock
+          target={{ targetType: 'dose', targetId: dose.id }}
+          name={author}
+          authorId={dose.authorId}
+          onBlocked={onBlocked}
+        />
       </Row>
       {saved ? (
         <Button
@@ -63,7 +68,13 @@ export function SharedDoseCard({ type, dose, onBlocked }: Props) {
           onPress={() => router.push({ pathname: '/dose', params: { doseId: saved.id } })}
         />
       ) : (
-        <Button icon={BookPlus} label={t(communityText.saveToBook)} busy={busy} testID="save-to-book" onPress={() => attempt(save)} />
+        <Button
+          icon={BookPlus}
+          label={t(communityText.saveToBook)}
+          busy={busy}
+          testID="save-to-book"
+          onPress={() => attempt(save)}
+        />
       )}
     </Card>
   );

@@ -55,7 +55,12 @@ export function StarsDialog({ type, onClose }: { type: TypeDetail; onClose: () =
             style={styles.star}
             onPress={() => setStars(count)}
           >
-            <Star size={36} strokeWidth={1.5} color={colors.brassInk} fill={count <= stars ? colors.brass : 'none'} />
+            <Star
+              size={36}
+              strokeWidth={1.5}
+              color={colors.brassInk}
+              fill={count <= stars ? colors.brass : 'none'}
+            />
           </Touchable>
         ))}
       </Row>

@@ -22,7 +22,11 @@ function Doses({ type }: { type: TypeDetail }) {
       header={<TypeRating type={type} />}
       empty={<NothingShared title={communityText.noDoses} />}
       renderItem={(dose) => (
-        <SharedDoseCard type={type} dose={dose} onBlocked={dose.authorId === type.authorId ? leave : undefined} />
+        <SharedDoseCard
+          type={type}
+          dose={dose}
+          onBlocked={dose.authorId === type.authorId ? leave : undefined}
+        />
       )}
     />
   );
@@ -38,7 +42,12 @@ export function TypeScreen() {
     <Page
       title={isolate(type.name)}
       actions={
-        <ReportAndBlock target={{ targetType: 'type', targetId: id }} name={type.name} authorId={type.authorId} onBlocked={leave} />
+        <ReportAndBlock
+          target={{ targetType: 'type', targetId: id }}
+          name={type.name}
+          authorId={type.authorId}
+          onBlocked={leave}
+        />
       }
       scrolls={false}
     >

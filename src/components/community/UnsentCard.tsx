@@ -19,7 +19,13 @@ export function UnsentCard({ unsent }: { unsent: Unsent }) {
     <ItemCard item={{ kind: 'dose', names: [brandName, typeName], recipe }}>
       <StatusBadge status="unsent" />
       <CommunityFailure error={unsent.failure} />
-      <Button kind="secondary" label={t(commonText.retry)} busy={busy} testID="send-again" onPress={() => attempt(() => dispatch(sendUnsent(unsent)))} />
+      <Button
+        kind="secondary"
+        label={t(commonText.retry)}
+        busy={busy}
+        testID="send-again"
+        onPress={() => attempt(() => dispatch(sendUnsent(unsent)))}
+      />
       <WithdrawButton send={() => dispatch(dropUnsent(unsent.id)).then(() => ({}))} />
     </ItemCard>
   );

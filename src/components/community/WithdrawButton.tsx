@@ -13,7 +13,14 @@ export function WithdrawButton({ send }: Pick<ServerConfirmProps, 'send'>) {
     <>
       <Button kind="quiet" label={label} testID="withdraw" onPress={() => setAsking(true)} />
       {isAsking && (
-        <ServerConfirm destructive title={label} body={t(submissionText.withdrawBody)} confirmLabel={label} send={send} onClose={() => setAsking(false)} />
+        <ServerConfirm
+          destructive
+          title={label}
+          body={t(submissionText.withdrawBody)}
+          confirmLabel={label}
+          send={send}
+          onClose={() => setAsking(false)}
+        />
       )}
     </>
   );

@@ -32,7 +32,9 @@ export function useSubmitOption(isNewType: boolean) {
 
   function onSaved({ brand, type, dose }: Tea) {
     if (!account || !isNewType || !isWanted) return;
-    void dispatch(submitToCommunity(account.id, type.id, submissionOf(brand.name, type.name, dose)));
+    void dispatch(
+      submitToCommunity(account.id, type.id, submissionOf(brand.name, type.name, dose)),
+    );
   }
 
   return { option, onSaved };

@@ -34,7 +34,12 @@ export function PendingCard({ item }: { item: SubmittedItem }) {
               : approve({ body: { kind, id, name } })
           }
         />
-        <Button kind="danger" label={t(moderationText.reject)} testID="reject" onPress={() => setRejecting(true)} />
+        <Button
+          kind="danger"
+          label={t(moderationText.reject)}
+          testID="reject"
+          onPress={() => setRejecting(true)}
+        />
       </Columns>
       {isRejecting && (
         <ReasonDialog

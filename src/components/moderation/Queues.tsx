@@ -36,8 +36,15 @@ export function Queues() {
       query={{ ...items, data: items.currentData }}
       header={
         <>
-          <Choices label={t(moderationText.queues)} options={options} value={queue} onChange={open} />
-          {(queue === 'types' || queue === 'doses') && <Banner text={t(moderationText.approvesParents)} />}
+          <Choices
+            label={t(moderationText.queues)}
+            options={options}
+            value={queue}
+            onChange={open}
+          />
+          {(queue === 'types' || queue === 'doses') && (
+            <Banner text={t(moderationText.approvesParents)} />
+          )}
         </>
       }
       empty={
@@ -45,7 +52,9 @@ export function Queues() {
           <Button kind="secondary" label={t(moderationText.refresh)} onPress={() => open(queue)} />
         </EmptyState>
       }
-      renderItem={(item) => ('reasons' in item ? <ReportedCard item={item} /> : <PendingCard item={item} />)}
+      renderItem={(item) =>
+        'reasons' in item ? <ReportedCard item={item} /> : <PendingCard item={item} />
+      }
     />
   );
 }

@@ -29,11 +29,25 @@ export function ReportedCard({ item }: { item: ReportedItem }) {
         <Banner key={index} text={isolate(reason)} />
       ))}
       {kind === 'place' && (
-        <Button kind="quiet" label={t(moderationText.correctPlace)} onPress={() => router.push({ pathname: '/review-place', params: { id } })} />
+        <Button
+          kind="quiet"
+          label={t(moderationText.correctPlace)}
+          onPress={() => router.push({ pathname: '/review-place', params: { id } })}
+        />
       )}
       <Columns>
-        <Button kind="danger" label={t(moderationText.actioned)} testID="approve" onPress={() => setOutcome('actioned')} />
-        <Button kind="secondary" label={t(moderationText.dismissed)} testID="reject" onPress={() => setOutcome('dismissed')} />
+        <Button
+          kind="danger"
+          label={t(moderationText.actioned)}
+          testID="approve"
+          onPress={() => setOutcome('actioned')}
+        />
+        <Button
+          kind="secondary"
+          label={t(moderationText.dismissed)}
+          testID="reject"
+          onPress={() => setOutcome('dismissed')}
+        />
       </Columns>
       {outcome && (
         <ReasonDialog
@@ -41,7 +55,9 @@ export function ReportedCard({ item }: { item: ReportedItem }) {
           title={t(moderationText[outcome])}
           body={t(outcome === 'actioned' ? removal : moderationText.keepsContent)}
           confirmLabel={t(moderationText[outcome])}
-          send={(reason) => resolve({ body: { targetType: kind, targetId: id, status: outcome, reason } })}
+          send={(reason) =>
+            resolve({ body: { targetType: kind, targetId: id, status: outcome, reason } })
+          }
           onClose={() => setOutcome(undefined)}
         />
       )}

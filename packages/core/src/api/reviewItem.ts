@@ -23,7 +23,10 @@ const reviewItem = z.object({
 
 export const submittedItem = reviewItem.extend({ kind: z.enum(SUBMISSION_KINDS) });
 
-export const reportedItem = reviewItem.extend({ kind: z.enum(TARGET_TYPES), reasons: z.array(z.string()) });
+export const reportedItem = reviewItem.extend({
+  kind: z.enum(TARGET_TYPES),
+  reasons: z.array(z.string()),
+});
 
 export type SubmittedItem = z.infer<typeof submittedItem>;
 export type ReportedItem = z.infer<typeof reportedItem>;

@@ -100,7 +100,8 @@ async function plantContent(reporters: TestMember[]) {
     planted.push({ label, id });
     ids.push(id);
 
-    if (status === 'rejected') await must(moderator, 'POST /moderation/reject', { kind, id, reason: 'No' });
+    if (status === 'rejected')
+      await must(moderator, 'POST /moderation/reject', { kind, id, reason: 'No' });
     if (status === 'pending' || status === 'rejected') continue;
     if (kind === 'place') await must(moderator, `PUT /moderation/places/${id}`, place);
     else await must(moderator, 'POST /moderation/approve', { kind, id });
@@ -114,7 +115,10 @@ async function plantContent(reporters: TestMember[]) {
 /** Published entries of someone else that only a hidden brand or type keeps out of sight. */
 async function plantUnderHidden(member: TestMember, hostBrandName: string) {
   const underBrand = await publishTea(member, people.moderator, { brandName: 'hidden brand' });
-  const underType = await publishTea(member, people.moderator, { brandName: hostBrandName, typeName: 'hidden type' });
+  const underType = await publishTea(member, people.moderator, {
+    brandName: hostBrandName,
+    typeName: 'hidden type',
+  });
   for (const id of [underBrand.typeId, underBrand.doseId, underType.doseId]) {
     planted.push({ label: 'under something hidden', id });
     ids.push(id);
@@ -149,7 +153,9 @@ const callAs = (viewer: string, route: string) => (people[viewer] ?? server.gues
 
 function plantedIn(replies: unknown) {
   const text = JSON.stringify(replies);
-  const found = planted.filter(({ label, id = label }) => text.includes(label) || text.includes(id));
+  const found = planted.filter(
+    ({ label, id = label }) => text.includes(label) || text.includes(id),
+  );
   return found.map(({ label }) => label).sort();
 }
 

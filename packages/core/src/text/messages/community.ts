@@ -49,11 +49,29 @@ export const communityText = defineMessages('community', {
     },
   },
   rate: { en: 'Rate this type', msa: 'تقييم النوع', ae: 'تقييم هالنوع' },
-  myRating: { en: 'My rating: {stars} of 5', msa: 'تقييمي: {stars} من 5', ae: 'تقييمي: {stars} من 5' },
+  myRating: {
+    en: 'My rating: {stars} of 5',
+    msa: 'تقييمي: {stars} من 5',
+    ae: 'تقييمي: {stars} من 5',
+  },
   stars: {
     en: '{count} stars',
-    msa: { zero: 'بلا نجوم', one: 'نجمة واحدة', two: 'نجمتان', few: '{count} نجوم', many: '{count} نجمة', other: '{count} نجمة' },
-    ae: { zero: 'بدون نجوم', one: 'نجمة وحدة', two: 'نجمتين', few: '{count} نجوم', many: '{count} نجمة', other: '{count} نجمة' },
+    msa: {
+      zero: 'بلا نجوم',
+      one: 'نجمة واحدة',
+      two: 'نجمتان',
+      few: '{count} نجوم',
+      many: '{count} نجمة',
+      other: '{count} نجمة',
+    },
+    ae: {
+      zero: 'بدون نجوم',
+      one: 'نجمة وحدة',
+      two: 'نجمتين',
+      few: '{count} نجوم',
+      many: '{count} نجمة',
+      other: '{count} نجمة',
+    },
   },
   afterBrewing: {
     en: 'Stars are for those who have brewed it.',

@@ -37,7 +37,11 @@ export const communityNoticeText = defineMessages('communityNotices', {
     msa: 'رُوجع بلاغي وبقي المحتوى',
     ae: 'راجعوا بلاغي وخلّوا المحتوى',
   },
-  reported: { en: 'The report reached the moderators', msa: 'وصل البلاغ إلى المشرفين', ae: 'البلاغ وصل حق المشرفين' },
+  reported: {
+    en: 'The report reached the moderators',
+    msa: 'وصل البلاغ إلى المشرفين',
+    ae: 'البلاغ وصل حق المشرفين',
+  },
   blocked: { en: 'The account is blocked', msa: 'حُظر الحساب', ae: 'حظرنا الحساب' },
   unblocked: { en: 'The block is lifted', msa: 'أُلغي الحظر', ae: 'شلّينا الحظر' },
 });

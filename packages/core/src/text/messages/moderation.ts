@@ -9,12 +9,20 @@ export const moderationText = defineMessages('moderation', {
   names: { en: 'Names ({length})', msa: 'الأسماء ({length})', ae: 'الأسامي ({length})' },
   reports: { en: 'Reports ({length})', msa: 'البلاغات ({length})', ae: 'البلاغات ({length})' },
   refresh: { en: 'Refresh', msa: 'تحديث', ae: 'تحديث' },
-  empty: { en: 'Nothing waits in this queue', msa: 'لا شيء ينتظر المراجعة هنا', ae: 'ما شي يتريّا المراجعة هني' },
+  empty: {
+    en: 'Nothing waits in this queue',
+    msa: 'لا شيء ينتظر المراجعة هنا',
+    ae: 'ما شي يتريّا المراجعة هني',
+  },
   approve: { en: 'Approve', msa: 'قبول', ae: 'قبول' },
   reviewPlace: { en: 'Check and approve', msa: 'مراجعة وقبول', ae: 'مراجعة وقبول' },
   reject: { en: 'Reject', msa: 'رفض', ae: 'رفض' },
   rejectNamed: { en: 'Reject {name}', msa: 'رفض «{name}»', ae: 'رفض «{name}»' },
-  correctPlace: { en: 'See and correct the place', msa: 'عرض المكان وتصحيحه', ae: 'نشوف المكان ونصحّحه' },
+  correctPlace: {
+    en: 'See and correct the place',
+    msa: 'عرض المكان وتصحيحه',
+    ae: 'نشوف المكان ونصحّحه',
+  },
   approvesParents: {
     en: 'Approving also publishes the brand and type names on the card.',
     msa: 'القبول ينشر أيضًا اسمَي العلامة والنوع الظاهرين في البطاقة.',

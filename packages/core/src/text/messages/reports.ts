@@ -3,9 +3,21 @@ import { defineMessages } from '../defineMessages';
 export const reportText = defineMessages('reports', {
   unnamed: { en: 'A tea lover', msa: 'من محبّي الشاي', ae: 'من أهل الچاي' },
   menu: { en: 'Report or block: {name}', msa: 'إبلاغ أو حظر: {name}', ae: 'تبليغ أو حظر: {name}' },
-  reportContent: { en: 'Report this content', msa: 'الإبلاغ عن هذا المحتوى', ae: 'تبليغ عن هالمحتوى' },
-  reportAuthor: { en: 'Report the account that posted it', msa: 'الإبلاغ عن الحساب الناشر', ae: 'تبليغ عن الحساب اللي نشره' },
-  blockAuthor: { en: 'Block the account that posted it', msa: 'حظر الحساب الناشر', ae: 'حظر الحساب اللي نشره' },
+  reportContent: {
+    en: 'Report this content',
+    msa: 'الإبلاغ عن هذا المحتوى',
+    ae: 'تبليغ عن هالمحتوى',
+  },
+  reportAuthor: {
+    en: 'Report the account that posted it',
+    msa: 'الإبلاغ عن الحساب الناشر',
+    ae: 'تبليغ عن الحساب اللي نشره',
+  },
+  blockAuthor: {
+    en: 'Block the account that posted it',
+    msa: 'حظر الحساب الناشر',
+    ae: 'حظر الحساب اللي نشره',
+  },
   blockBody: {
     en: 'What this account posts will be hidden from me. It is not told. I can undo this in Settings.',
     msa: 'لن يظهر لي ما ينشره هذا الحساب، ولن يُبلَّغ بذلك. يمكن إلغاء الحظر من الإعدادات.',

@@ -19,9 +19,17 @@ export const submissionText = defineMessages('submissions', {
   unsent: { en: 'Not sent yet', msa: 'لم تُرسل بعد', ae: 'بعدها ما تطرّشت' },
   pending: { en: 'Pending', msa: 'قيد المراجعة', ae: 'نتريّا المراجعة' },
   published: { en: 'Published', msa: 'مشاركة منشورة', ae: 'مشاركة منشورة' },
-  hidden: { en: 'Hidden after reports', msa: 'مشاركة مخفية بعد بلاغات', ae: 'مشاركة مخفية عقب بلاغات' },
+  hidden: {
+    en: 'Hidden after reports',
+    msa: 'مشاركة مخفية بعد بلاغات',
+    ae: 'مشاركة مخفية عقب بلاغات',
+  },
   rejected: { en: 'Rejected', msa: 'مشاركة مرفوضة', ae: 'مشاركة مرفوضة' },
-  moderatorSaid: { en: 'The moderator’s reason: {reason}', msa: 'ردّ الإشراف: {reason}', ae: 'ردّ المشرفين: {reason}' },
+  moderatorSaid: {
+    en: 'The moderator’s reason: {reason}',
+    msa: 'ردّ الإشراف: {reason}',
+    ae: 'ردّ المشرفين: {reason}',
+  },
   withdraw: { en: 'Withdraw', msa: 'سحب المشاركة', formal: true },
   withdrawBody: {
     en: 'This submission is deleted. The dose in my book stays.',
