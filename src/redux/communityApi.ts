@@ -1,11 +1,4 @@
-import type {
-  CommunityBrand,
-  communityRoutes,
-  CommunityType,
-  SharedDose,
-} from '@tea/core/api/community';
-import type { PageOf } from '@tea/core/api/paging';
-import type { SubmittedItem } from '@tea/core/api/reviewItem';
+import type { communityRoutes } from '@tea/core/api/community';
 import { api, endpointsOf } from './api';
 import {
   change,
@@ -16,40 +9,38 @@ import {
   type PageRequest,
 } from './communityEndpoints';
 
-type TypeSearch = { id: string; q: string };
-
 const call = endpointsOf<typeof communityRoutes>();
 
 const byId = (id: string) => ({ params: { id } });
 
 const communityApi = api.injectEndpoints({
   endpoints: (build) => ({
-    brands: build.infiniteQuery<PageOf<CommunityBrand>, string, string>({
+    brands: build.infiniteQuery({
       queryFn: call('GET /community/brands', (request: PageRequest<string>) => ({
         query: { q: request.queryArg, ...cursorOf(request) },
       })),
       ...paged,
     }),
     brand: build.query({ queryFn: call('GET /community/brands/:id', byId), ...shared }),
-    teaTypes: build.infiniteQuery<PageOf<CommunityType>, TypeSearch, string>({
-      queryFn: call('GET /community/brands/:id/types', (request: PageRequest<TypeSearch>) => ({
-        ...byId(request.queryArg.id),
-        query: { q: request.queryArg.q, ...cursorOf(request) },
-      })),
+    teaTypes: build.infiniteQuery({
+      queryFn: call(
+        'GET /community/brands/:id/types',
+        (request: PageRequest<{ id: string; q: string }>) => ({
+          ...byId(request.queryArg.id),
+          query: { q: request.queryArg.q, ...cursorOf(request) },
+        }),
+      ),
       ...paged,
     }),
     teaType: build.query({ queryFn: call('GET /community/types/:id', byId), ...shared }),
-    sharedDoses: build.infiniteQuery<PageOf<SharedDose>, string, string>({
+    sharedDoses: build.infiniteQuery({
       queryFn: call('GET /community/types/:id/doses', (request: PageRequest<string>) => ({
         ...byId(request.queryArg),
         query: cursorOf(request),
       })),
       ...paged,
     }),
-    mySubmissions: build.infiniteQuery<PageOf<SubmittedItem>, void, string>({
-      queryFn: call('GET /submissions', onlyCursor),
-      ...paged,
-    }),
+    mySubmissions: build.infiniteQuery({ queryFn: call('GET /submissions', onlyCursor), ...paged }),
     withdrawDose: build.mutation({
       queryFn: call('DELETE /community/doses/:id', byId),
       ...change(),

@@ -23,7 +23,7 @@ export const paged = {
   ...shared,
   infiniteQueryOptions: {
     initialPageParam: '',
-    getNextPageParam: ({ next }: PageOf<unknown>) => next,
+    getNextPageParam: <Page extends PageOf<unknown>>({ next }: Page) => next,
   },
 };
 

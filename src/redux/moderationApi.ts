@@ -1,5 +1,5 @@
 import type { InputOf } from '@tea/core/api/contract';
-import type { BlockedUser, moderationRoutes, OwnReport } from '@tea/core/api/moderation';
+import type { moderationRoutes } from '@tea/core/api/moderation';
 import type { PageOf } from '@tea/core/api/paging';
 import type { ReviewItem } from '@tea/core/api/reviewItem';
 import type { Queue } from '@tea/core/model/review';
@@ -32,18 +32,12 @@ export const {
       queryFn: post('POST /reports'),
       ...change(communityNoticeText.reported),
     }),
-    myReports: build.infiniteQuery<PageOf<OwnReport>, void, string>({
-      queryFn: call('GET /reports', onlyCursor),
-      ...paged,
-    }),
+    myReports: build.infiniteQuery({ queryFn: call('GET /reports', onlyCursor), ...paged }),
     block: build.mutation({
       queryFn: post('POST /blocks'),
       ...change(communityNoticeText.blocked),
     }),
-    blocked: build.infiniteQuery<PageOf<BlockedUser>, void, string>({
-      queryFn: call('GET /blocks', onlyCursor),
-      ...paged,
-    }),
+    blocked: build.infiniteQuery({ queryFn: call('GET /blocks', onlyCursor), ...paged }),
     unblock: build.mutation({
       queryFn: call('DELETE /blocks/:id', (id: string) => ({ params: { id } })),
       ...change(communityNoticeText.unblocked),

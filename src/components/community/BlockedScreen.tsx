@@ -34,9 +34,10 @@ function BlockedCard({ user: { id, name, createdAt } }: { user: BlockedUser }) {
 
 function BlockedUsers() {
   const t = useText();
+  const blocked = useBlockedInfiniteQuery();
   return (
     <PagedList
-      query={useBlockedInfiniteQuery()}
+      query={blocked}
       empty={
         <EmptyState
           icon={Ban}

@@ -21,9 +21,10 @@ function Types({ brandId }: { brandId: string }) {
   const t = useText();
   const [typed, setTyped] = useState('');
   const q = useDebounced(typed.trim());
+  const types = useTeaTypesInfiniteQuery({ id: brandId, q });
   return (
     <PagedList
-      query={useTeaTypesInfiniteQuery({ id: brandId, q })}
+      query={types}
       header={<SearchField value={typed} onChange={setTyped} />}
       empty={q ? <NoMatches /> : <NothingShared title={communityText.noTypes} />}
       renderItem={(type) => <CatalogueRow kind="type" entry={type} detail={sayAverage(t, type)} />}

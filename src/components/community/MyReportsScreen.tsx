@@ -15,9 +15,10 @@ import { MemberPage } from './MemberPage';
 
 function Reports() {
   const t = useText();
+  const reports = useMyReportsInfiniteQuery();
   return (
     <PagedList
-      query={useMyReportsInfiniteQuery()}
+      query={reports}
       empty={<EmptyState icon={Flag} title={t(reportText.none)} body={t(reportText.whereToFind)} />}
       renderItem={({ targetType, reason, status, answer, createdAt }) => (
         <ItemCard

@@ -29,9 +29,10 @@ function SubmissionCard({ item }: { item: ReviewItem }) {
 
 function Submissions() {
   const unsent = useAppSelector(selectUnsent);
+  const submissions = useMySubmissionsInfiniteQuery();
   return (
     <PagedList
-      query={useMySubmissionsInfiniteQuery()}
+      query={submissions}
       header={unsent.map((each) => (
         <UnsentCard key={each.id} unsent={each} />
       ))}

@@ -16,9 +16,10 @@ import { TypeRating } from './TypeRating';
 const leave = () => router.dismissTo('/community');
 
 function Doses({ type }: { type: TypeDetail }) {
+  const doses = useSharedDosesInfiniteQuery(type.id);
   return (
     <PagedList
-      query={useSharedDosesInfiniteQuery(type.id)}
+      query={doses}
       header={<TypeRating type={type} />}
       empty={<NothingShared title={communityText.noDoses} />}
       renderItem={(dose) => (
