@@ -5,7 +5,7 @@ import { askOf, isCancelled, recipeFrom, type Ask, type Axis } from './axes';
 
 export const STEEP_STEP_SEC = 30;
 /** "Needs sugar" on a dose with next to none goes straight to an amount that can be tasted. */
-export const FIRST_SUGAR_G_PER_L = 5;
+const FIRST_SUGAR_G_PER_L = 5;
 
 type Step = (value: number) => number;
 
@@ -34,7 +34,7 @@ export const fixedStep = (axis: Axis, value: number, ask: Ask) =>
 export const adjust = (recipe: Recipe, ratings: Rating[]): Recipe =>
   recipeFrom((axis) => fixedStep(axis, recipe[axis], askOf(ratings, axis)));
 
-export type Hindrance = 'cancelled' | 'min' | 'max';
+type Hindrance = 'cancelled' | 'min' | 'max';
 
 /** Why `adjust` moves an axis less than its complaints ask, if it does. */
 export function hindranceOf(recipe: Recipe, ratings: Rating[], axis: Axis): Hindrance | null {

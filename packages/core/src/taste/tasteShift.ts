@@ -8,10 +8,10 @@ import { roundAmount } from './roundAmount';
 const SHIFT_RANGE = { min: 0.5, max: 1.5 };
 
 /** A dose as it stands, and the rated brews that led there. */
-export type Journey = { history: RatedBrew[]; dose: Recipe };
+type Journey = { history: RatedBrew[]; dose: Recipe };
 
 /** Factors on a new tea's amounts. The steep time belongs to the leaf, so it has none. */
-export type TasteShift = Record<AmountAxis, number>;
+type TasteShift = Record<AmountAxis, number>;
 
 /** The log of how far ratings, and not edits by hand, have moved a dose. */
 function distanceLearned({ history, dose }: Journey, axis: AmountAxis) {

@@ -46,7 +46,7 @@ export async function readAwaitingBrew(sql: Sql) {
 }
 
 /** What a dose's last rating did to it. It stays on this device, for Undo. */
-export type LastChange = { brewId: string; before: Recipe; after: Recipe; seen: boolean };
+type LastChange = { brewId: string; before: Recipe; after: Recipe; seen: boolean };
 
 const lastChangeKey = (doseId: string) => `lastChange:${doseId}`;
 
