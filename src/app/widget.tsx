@@ -1,0 +1,1 @@
+export { WidgetLinkScreen as default } from '@/components/widgets/WidgetLinkScreen';

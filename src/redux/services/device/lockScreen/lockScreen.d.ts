@@ -1,0 +1,4 @@
+import type { LockScreen } from './types';
+
+/** Null in a browser. */
+export const lockScreen: LockScreen | null;

@@ -1,0 +1,3 @@
+import type { NotificationService } from './types';
+
+export const notifications: NotificationService;

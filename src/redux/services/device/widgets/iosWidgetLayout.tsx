@@ -1,0 +1,59 @@
+import { HStack, Image, Spacer, Text, VStack } from '@expo/ui/swift-ui';
+import {
+  containerBackground,
+  font,
+  foregroundStyle,
+  lineLimit,
+  minimumScaleFactor,
+  widgetURL,
+} from '@expo/ui/swift-ui/modifiers';
+import type { WidgetEnvironment } from 'expo-widgets';
+
+import type { WidgetCard } from '@tea/core/widgets/widgetCards';
+import type { SystemColors } from '../systemColors';
+
+/** Both are missing when iOS draws a placeholder. */
+type Props = { card?: WidgetCard; colors?: SystemColors };
+
+/** Runs as text in the widget extension: it can use its arguments and @expo/ui, nothing else. */
+export function iosWidgetLayout(props: Props, widget: WidgetEnvironment) {
+  'widget';
+  if (!props.card || !props.colors) {
+    return (
+      <Image
+        systemName="cup.and.saucer.fill"
+        modifiers={[containerBackground('clear', 'widget')]}
+      />
+    );
+  }
+  const card = props.card;
+  const colors = widget.colorScheme === 'dark' ? props.colors.dark : props.colors.light;
+  const line = (text: string, size: number, weight: 'regular' | 'bold', color: string) => (
+    <Text
+      modifiers={[
+        font({ size, weight }),
+        foregroundStyle(color),
+        lineLimit(2),
+        minimumScaleFactor(0.7),
+      ]}
+    >
+      {text}
+    </Text>
+  );
+  return (
+    <VStack
+      alignment="leading"
+      spacing={4}
+      modifiers={[containerBackground(colors.ground, 'widget'), widgetURL(card.url)]}
+    >
+      <HStack>
+        {line(card.title, 13, 'bold', colors.brassInk)}
+        <Spacer />
+        <Image systemName="cup.and.saucer.fill" size={14} color={colors.brassInk} />
+      </HStack>
+      <Spacer minLength={0} />
+      {line(card.headline, 20, 'bold', colors.teaInk)}
+      {line(card.detail, 13, 'regular', colors.ink)}
+    </VStack>
+  );
+}
