@@ -1,18 +1,7 @@
-import type { ExpoConfig } from 'expo/config';
+// Expo compiles only this file. This lets it import other TypeScript.
+import 'tsx/cjs';
 
-const config: ExpoConfig = {
-  name: 'رفيق الشاي',
-  slug: 'tea-brewing-companion',
-  version: '1.0.0',
-  scheme: 'teacompanion',
-  orientation: 'portrait',
-  userInterfaceStyle: 'automatic',
-  web: { output: 'single', lang: 'ar' },
-  plugins: [
-    ['expo-router', { asyncRoutes: { web: true } }],
-    ['expo-localization', { supportsRTL: true, forcesRTL: true, supportedLocales: ['ar'] }],
-    'expo-sqlite',
-  ],
-};
+import { appConfig } from './config/appConfig';
+import { readBuildSettings } from './config/buildSettings';
 
-export default config;
+export default appConfig(readBuildSettings(process.env));

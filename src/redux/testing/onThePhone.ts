@@ -6,7 +6,7 @@ import { phone } from '../services/testing/phone/phone';
 import { startSteep } from '../steepThunks';
 import { launchTestStore } from './launchTestStore';
 
-export const NOON = Date.UTC(2027, 0, 7, 8);
+const NOON = Date.UTC(2027, 0, 7, 8);
 export const minute = (minutes: number) => NOON + minutes * 60_000;
 
 /** Lets the listeners finish without moving the clock. */
@@ -42,16 +42,25 @@ export async function openApp(overrides = {}) {
   };
 }
 
-const ACTION_PRESS = 2;
+const [PRESS, ACTION_PRESS] = [1, 2];
+
+const emitOnAndroid = (type: number, id: string) =>
+  DeviceEventEmitter.emit('app.notifee.notification-event', {
+    type,
+    detail: { notification: { id } },
+  });
 
 /** The user presses Stop on the system's alarm while the app is open. */
 export async function stopSystemAlarm({ id }) {
-  if (Platform.OS === 'ios') {
-    phone.alerts.delete(id);
-    emitNative('onStop', { id });
-  } else {
-    const event = { type: ACTION_PRESS, detail: { notification: { id } } };
-    DeviceEventEmitter.emit('app.notifee.notification-event', event);
-  }
+  if (Platform.OS === 'android') emitOnAndroid(ACTION_PRESS, id);
+  else if (phone.alerts.delete(id)) emitNative('onStop', { id });
+  await settle();
+}
+
+/** The user taps a notification. */
+export async function openSystemAlert({ id }) {
+  const notification = { request: { identifier: id, content: {} } };
+  if (Platform.OS === 'android') emitOnAndroid(PRESS, id);
+  else emitNative('onDidReceiveNotificationResponse', { notification });
   await settle();
 }

@@ -1,5 +1,5 @@
 import { quantitiesOf, type Tea } from '../dosing/pot';
-import { appLink } from '../links/appLink';
+import { appLink } from '../link/appLink';
 import type { Brew } from '../model/records';
 import { isolate, joinNames } from '../text/direction';
 import { brewText } from '../text/messages/brew';

@@ -1,4 +1,4 @@
-import { appLink } from '../links/appLink';
+import { appLink } from '../link/appLink';
 import { isWithin, RANGES } from '../model/ranges';
 
 export type WidgetLink = {

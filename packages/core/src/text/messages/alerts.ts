@@ -50,18 +50,7 @@ export const alertText = defineMessages('alerts', {
     ae: 'لازم تتمّ هالصفحة مفتوحة عشان يرنّ.',
     gulf: 'لازم تظلّ هالصفحة مفتوحة عشان يرنّ.',
   },
-  allow: {
-    en: 'Allow alerts',
-    msa: 'السماح بالتنبيهات',
-    ae: 'نسمح بالتنبيهات',
-    gulf: 'نسمح بالتنبيهات',
-  },
-  openSettings: {
-    en: 'Open the phone’s settings',
-    msa: 'فتح إعدادات الهاتف',
-    ae: 'نفتح إعدادات التلفون',
-    gulf: 'نفتح إعدادات التلفون',
-  },
+  allow: { en: 'Allow', msa: 'السماح', ae: 'نسمح', gulf: 'نسمح' },
   test: { en: 'Test the ring', msa: 'تجربة الرنين', ae: 'نجرّب الرنّة', gulf: 'نجرّب الرنّة' },
   testHint: {
     en: 'It rings after {duration}, just as when the tea is ready',

@@ -1,6 +1,6 @@
 import { createLiveActivity } from 'expo-widgets';
 
-import { appLink } from '@tea/core/links/appLink';
+import { appLink } from '@tea/core/link/appLink';
 import { systemColors } from '../systemColors';
 import { liveActivityLayout } from './liveActivityLayout';
 import type { LockScreen } from './types';

@@ -1,10 +1,11 @@
-import { HStack, Image, Spacer, Text, VStack } from '@expo/ui/swift-ui';
+import { Image, Text, VStack } from '@expo/ui/swift-ui';
 import {
   containerBackground,
   font,
   foregroundStyle,
   lineLimit,
   minimumScaleFactor,
+  multilineTextAlignment,
   widgetURL,
 } from '@expo/ui/swift-ui/modifiers';
 import type { WidgetEnvironment } from 'expo-widgets';
@@ -40,18 +41,18 @@ export function iosWidgetLayout(props: Props, widget: WidgetEnvironment) {
       {text}
     </Text>
   );
+  // Centred, since the extension does not share the app's right-to-left setting.
   return (
     <VStack
-      alignment="leading"
       spacing={4}
-      modifiers={[containerBackground(colors.ground, 'widget'), widgetURL(card.url)]}
+      modifiers={[
+        multilineTextAlignment('center'),
+        containerBackground(colors.ground, 'widget'),
+        widgetURL(card.url),
+      ]}
     >
-      <HStack>
-        {line(card.title, 13, 'bold', colors.brassInk)}
-        <Spacer />
-        <Image systemName="cup.and.saucer.fill" size={14} color={colors.brassInk} />
-      </HStack>
-      <Spacer minLength={0} />
+      <Image systemName="cup.and.saucer.fill" size={16} color={colors.brassInk} />
+      {line(card.title, 13, 'bold', colors.brassInk)}
       {line(card.headline, 20, 'bold', colors.teaInk)}
       {line(card.detail, 13, 'regular', colors.ink)}
     </VStack>

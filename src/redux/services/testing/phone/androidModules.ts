@@ -51,3 +51,8 @@ export const AndroidWidget = {
     phone.widgets[widgetName] = trees;
   },
 };
+
+export const headlessTasks = new Map();
+
+/** Runs a task as Android does while the app has no screen. */
+export const runHeadlessTask = (name: string, data: object) => headlessTasks.get(name)()(data);
