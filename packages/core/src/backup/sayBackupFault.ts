@@ -8,6 +8,8 @@ function sayCause(t: Translator, found: BackupFault) {
   switch (found.fault) {
     case 'tooLarge':
       return t(backupFaultText.tooLarge, { max: MAX_BACKUP_MIB });
+    case 'notText':
+      return t(backupFaultText.notText, { encoding: 'UTF-8' });
     case 'badField': {
       const problem = sayProblem(t, found.problem);
       return found.field ? t(backupFaultText.badField, { field: found.field, problem }) : problem;

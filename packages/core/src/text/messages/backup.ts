@@ -67,9 +67,9 @@ export const backupFaultText = defineMessages('backupFaults', {
     ae: 'الملف وايد عود. حدّه {max} م.ب.',
   },
   notText: {
-    en: 'The file could not be read as UTF-8 text. The backup is needed as it was exported.',
-    msa: 'تعذّرت قراءة الملف نصًا بترميز UTF-8. المطلوب ملف النسخة كما صُدّر.',
-    ae: 'ما رمنا نقرا الملف بترميز UTF-8. نبا ملف النسخة مثل ما طلع من التطبيق.',
+    en: 'The file could not be read as {encoding} text. The backup is needed as it was exported.',
+    msa: 'تعذّرت قراءة الملف نصًا بترميز {encoding}. المطلوب ملف النسخة كما صُدّر.',
+    ae: 'ما رمنا نقرا الملف بترميز {encoding}. نبا ملف النسخة مثل ما طلع من التطبيق.',
   },
   empty: { en: 'The file is empty.', msa: 'الملف فارغ.', ae: 'الملف فاضي، ما فيه شي.' },
   cutOff: {

@@ -1,0 +1,2 @@
+export const LINK_PATH = '/d';
+export const LINK_VERSION = 1;

@@ -1,0 +1,1 @@
+export { redirectSystemPath } from '@/redux/services/sharing/redirectSystemPath';
