@@ -46,7 +46,8 @@ CREATE TABLE "brands" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"name" text NOT NULL,
 	"name_key" text NOT NULL,
-	"search_text" text NOT NULL
+	"search_text" text NOT NULL,
+	"grams" text[] NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "shared_doses" (
@@ -177,6 +178,7 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "users_email_index" ON "users" USING btree ("email");--> statement-breakpoint
 CREATE UNIQUE INDEX "brands_approved_name" ON "brands" USING btree ("name_key") WHERE status in ('published', 'hidden');--> statement-breakpoint
 CREATE INDEX "brands_name_key_index" ON "brands" USING btree ("name_key");--> statement-breakpoint
+CREATE INDEX "brands_grams_index" ON "brands" USING gin ("grams") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "brands_author_id_index" ON "brands" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "brands_created_at_index" ON "brands" USING btree ("created_at") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "shared_doses_type_id_created_at_id_index" ON "shared_doses" USING btree ("type_id","created_at","id");--> statement-breakpoint

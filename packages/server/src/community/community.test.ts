@@ -4,7 +4,7 @@ import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vit
 import { PAGE_SIZE } from '../database/paging';
 import { places } from '../places/schema';
 import { createTestApp, type TestApp, type TestMember } from '../testing/createTestApp';
-import { nameColumns } from './nameColumns';
+import { brandColumns } from './nameColumns';
 import { brands, sharedDoses } from './schema';
 import { listAll, publishTea, RECIPE, submitTea, uniqueName } from './testing/teas';
 
@@ -130,12 +130,14 @@ describe('lists', () => {
   const addBrands = (names: string[]) =>
     server.db
       .insert(brands)
-      .values(names.map((name) => ({ ...nameColumns(name), status: 'published' })));
+      .values(names.map((name) => ({ ...brandColumns(name), status: 'published' })));
 
   test('search ignores spelling, and takes % and _ as letters', async () => {
     await addBrands(['چاي الضيافة', '100% Assam']);
     expect(await search('ضيافه شاهي')).toMatchObject([{ name: 'چاي الضيافة' }]);
-    expect(await search('%')).toMatchObject([{ name: '100% Assam' }]);
+    for (const query of ['%', '0%', 'ssa', '١٠٠ ASSAM']) {
+      expect(await search(query)).toMatchObject([{ name: '100% Assam' }]);
+    }
     for (const query of ['_', '\\', '"{,\0']) expect(await search(query)).toEqual([]);
   });
 

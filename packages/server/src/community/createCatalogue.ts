@@ -1,10 +1,11 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 
 import { searchWords } from '@tea/core/text/searchKey';
 import { users } from '../accounts/schema';
 import type { Db } from '../database/database';
 import { nameKeyAt, newestFirst, PAGE_LIMIT, pageByName, pageByTime } from '../database/paging';
 import { isNotBlocked, isPublishedOrOwn } from '../moderation/visibility';
+import { gramsOfWords } from './grams';
 import { brands, sharedDoses, teaTypes, typeRatings } from './schema';
 
 type Viewer = { id: string } | null;
@@ -42,26 +43,33 @@ const typeFields = {
   ratingCount: teaTypes.ratingCount,
 };
 
-const matchesQuery = ({ nameKey, searchText }: Named) =>
-  and(
-    gt(nameKey, sql.placeholder('afterKey')),
-    sql`${searchText} like all(${sql.placeholder('patterns')})`,
-  );
+const isAfterCursor = ({ nameKey }: Named) => gt(nameKey, sql.placeholder('afterKey'));
 
-const queryValues = ({ q = '', cursor }: NameQuery) => ({
-  afterKey: nameKeyAt(cursor),
-  patterns: searchWords(q).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`),
-});
+const holdsWords = ({ searchText }: Named) =>
+  sql`${searchText} like all(${sql.placeholder('patterns')})`;
+
+function queryValues({ q = '', cursor }: NameQuery) {
+  const words = searchWords(q).filter(Boolean);
+  return {
+    afterKey: nameKeyAt(cursor),
+    grams: gramsOfWords(words),
+    patterns: words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`),
+  };
+}
 
 /** Brands, types and doses as one viewer may see them. Each answer is one prepared query. */
 export function createCatalogue(db: Db) {
-  const brandList = db
-    .select(namedFields(brands))
-    .from(brands)
-    .where(and(matchesQuery(brands), isBrandVisible))
-    .orderBy(brands.nameKey)
-    .limit(PAGE_LIMIT)
-    .prepare('community_brands');
+  const brandsThat = (match?: SQL) =>
+    db
+      .select(namedFields(brands))
+      .from(brands)
+      .where(and(match, isAfterCursor(brands), isBrandVisible))
+      .orderBy(brands.nameKey)
+      .limit(PAGE_LIMIT);
+  const brandList = brandsThat().prepare('community_brands');
+  const brandSearch = brandsThat(
+    sql`${brands.grams} @> ${sql.placeholder('grams')} and ${holdsWords(brands)}`,
+  ).prepare('community_brand_search');
 
   const oneBrand = db
     .select(namedFields(brands))
@@ -75,7 +83,14 @@ export function createCatalogue(db: Db) {
     .select(typeFields)
     .from(teaTypes)
     .innerJoin(brands, underVisibleBrand)
-    .where(and(eq(teaTypes.brandId, wantedId), matchesQuery(teaTypes), isTypeVisible))
+    .where(
+      and(
+        eq(teaTypes.brandId, wantedId),
+        holdsWords(teaTypes),
+        isAfterCursor(teaTypes),
+        isTypeVisible,
+      ),
+    )
     .orderBy(teaTypes.nameKey)
     .limit(PAGE_LIMIT)
     .prepare('community_types');
@@ -108,8 +123,10 @@ export function createCatalogue(db: Db) {
   const seenBy = (viewer: Viewer) => ({ viewerId: viewer?.id ?? null });
 
   return {
-    brands: async (viewer: Viewer, query: NameQuery) =>
-      pageByName(await brandList.execute({ ...seenBy(viewer), ...queryValues(query) })),
+    async brands(viewer: Viewer, query: NameQuery) {
+      const values = { ...seenBy(viewer), ...queryValues(query) };
+      return pageByName(await (values.grams.length > 0 ? brandSearch : brandList).execute(values));
+    },
     brand: (viewer: Viewer, id: string) => oneBrand.execute({ ...seenBy(viewer), id }),
     types: async (viewer: Viewer, id: string, query: NameQuery) =>
       pageByName(await typeList.execute({ ...seenBy(viewer), ...queryValues(query), id })),

@@ -26,12 +26,17 @@ const named = () => ({
 const isApproved = sql`status in ('published', 'hidden')`;
 const isPending = sql`status = 'pending'`;
 
-export const brands = pgTable('brands', { ...reviewColumns(), ...named() }, (table) => [
-  uniqueIndex('brands_approved_name').on(table.nameKey).where(isApproved),
-  index().on(table.nameKey),
-  index().on(table.authorId),
-  index().on(table.createdAt).where(isPending),
-]);
+export const brands = pgTable(
+  'brands',
+  { ...reviewColumns(), ...named(), grams: text().array().notNull() },
+  (table) => [
+    uniqueIndex('brands_approved_name').on(table.nameKey).where(isApproved),
+    index().on(table.nameKey),
+    index().using('gin', table.grams).with({ fastupdate: false }),
+    index().on(table.authorId),
+    index().on(table.createdAt).where(isPending),
+  ],
+);
 
 export const teaTypes = pgTable(
   'tea_types',

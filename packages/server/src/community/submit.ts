@@ -8,7 +8,7 @@ import type { Db } from '../database/database';
 import { onlyRow } from '../database/onlyRow';
 import { isPublishedOrOwn } from '../moderation/visibility';
 import { spendQuota } from '../quotas/spendQuota';
-import { nameColumns } from './nameColumns';
+import { brandColumns, nameColumns } from './nameColumns';
 import { brands, sharedDoses, teaTypes } from './schema';
 
 type Entry = { id: string; status: Status; isNew?: true };
@@ -27,7 +27,7 @@ async function joinBrand(tx: Db, authorId: string, name: string): Promise<Entry>
     .select()
     .from(brands)
     .where(isNamesake(brands, authorId, name));
-  const brand = { authorId, ...nameColumns(name) };
+  const brand = { authorId, ...brandColumns(name) };
   return known ?? added(await tx.insert(brands).values(brand).returning());
 }
 
