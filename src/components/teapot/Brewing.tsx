@@ -1,19 +1,26 @@
 import { use, useState } from 'react';
 
-import { infusionAt, ramp } from '@tea/core/art/infusionAt';
+import { infusionAt } from '@tea/core/art/infusionAt';
+import { KARAK } from '@tea/core/art/liquid';
+import { ramp } from '@tea/core/art/ramp';
 import { SCENE } from '@tea/core/art/teaSet';
 import { teaColor } from '@tea/core/art/tint';
 import type { Steep } from '@tea/core/steep/steep';
 import { useSecondsLeft } from '@/hooks/useSteepClock';
+import { Bubbles } from './Bubbles';
 import { Glide } from './Glide';
 import { Leaves, UNFURLED_SEC } from './Leaves';
+import { Liquid } from './Liquid';
 import { GlideContext, MotionContext } from './motion';
 import { placeOf } from './placeOf';
 import { Plumes } from './Plumes';
 import { Tint } from './Tint';
 
-const TEA_PLUME = teaColor(0.85);
-const MILK_PLUME = '#FFF6E3';
+const MILK = '#FFF6E3';
+const WHOLE_STAGE = placeOf(SCENE);
+
+/** Always darker than the tea round it. It changes in steps, so that it is seldom redrawn. */
+const plumeColor = (strength: number) => teaColor(0.55 + Math.round(strength * 7) / 10);
 
 function useIsNextSecond(second: number) {
   const [last, setLast] = useState({ second, isNext: true });
@@ -27,21 +34,25 @@ export function Brewing({ steep, level }: { steep: Steep; level: number }) {
   const steepedSec = steep.totalSec - useSecondsLeft(steep);
   const glides = useIsNextSecond(steepedSec) && motion === 'running';
   const { strength, milk } = infusionAt(steep.pot, steepedSec);
-  const seeping = ramp(strength, 0, 0.08) * ramp(strength, 1, 0.7);
   const soakedSec = motion === 'reduced' ? UNFURLED_SEC : Math.min(steepedSec, UNFURLED_SEC);
+  const seeping = ramp(steepedSec, 4, 12) * ramp(strength, 1, 0.7);
   return (
     <GlideContext value={glides ? 1000 : 0}>
-      <Tint strength={strength} milk={milk} level={level} />
-      <Glide style={{ ...placeOf(SCENE), opacity: seeping * (1 - milk) }}>
-        <Plumes color={TEA_PLUME} level={level} />
+      <Tint strength={strength} level={level} />
+      <Glide style={{ ...WHOLE_STAGE, opacity: seeping }}>
+        <Plumes color={plumeColor(strength)} level={level} />
       </Glide>
-      <Glide style={{ ...placeOf(SCENE), opacity: (1 - 0.45 * strength) * (1 - milk) }}>
+      <Glide style={{ ...WHOLE_STAGE, opacity: 1 - 0.45 * strength }}>
         <Leaves level={level} soakedSec={soakedSec} />
+        <Bubbles level={level} />
       </Glide>
       {steep.pot.milkMlPerL > 0 && (
-        <Glide style={{ ...placeOf(SCENE), opacity: ramp(milk, 0, 0.1) * ramp(milk, 1, 0.6) }}>
-          <Plumes sinking color={MILK_PLUME} level={level} />
-        </Glide>
+        <>
+          <Liquid drink={KARAK} level={level} opacity={milk} />
+          <Glide style={{ ...WHOLE_STAGE, opacity: ramp(milk, 0, 0.1) * ramp(milk, 1, 0.6) }}>
+            {milk > 0 && milk < 1 && <Plumes sinking color={MILK} level={level} />}
+          </Glide>
+        </>
       )}
     </GlideContext>
   );

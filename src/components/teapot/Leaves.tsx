@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { css } from 'react-native-reanimated';
 
-import { ramp } from '@tea/core/art/infusionAt';
+import { ramp } from '@tea/core/art/ramp';
 import { LEAF, LEAF_PLACES, restingY } from '@tea/core/art/leaves';
 import { Glide } from './Glide';
 import { Moving } from './Moving';

@@ -14,8 +14,8 @@ const BILLOW = css.keyframes({
 });
 
 const SOURCES = [
-  { x: -24, lean: -10, width: 1, phase: 0.6 },
-  { x: 26, lean: 10, width: -0.9, phase: 0.35 },
+  { x: -30, lean: -9, width: 1, phase: 0.6 },
+  { x: 32, lean: 9, width: -0.9, phase: 0.35 },
   { x: -4, lean: -2, width: -1.15, phase: 0.1 },
   { x: 8, lean: 4, width: 1.1, phase: 0.85 },
 ];

@@ -2,17 +2,17 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ramp, type Infusion } from '@tea/core/art/infusionAt';
-import { KARAK, liquid, tea, type Drink } from '@tea/core/art/liquid';
-import { BELLY, GLASS_BOX } from '@tea/core/art/potShape';
+import { tea } from '@tea/core/art/liquid';
+import { BELLY } from '@tea/core/art/potShape';
+import { ramp } from '@tea/core/art/ramp';
 import { box } from '@tea/core/art/svg';
 import { teaColor } from '@tea/core/art/tint';
-import { Drawing } from '../art/Drawing';
 import { radius } from '../ui/theme';
 import { Glide } from './Glide';
+import { Liquid } from './Liquid';
 import { placeOf } from './placeOf';
 
-/** From gold to deep red. Each is drawn once, and fades in over the one before it. */
+/** Strengths from gold to deep red. Each is drawn once, and fades in over the one before it. */
 const SHADES = [0.26, 0.4, 0.56, 0.76, 1].map((to, index, all) => ({
   from: all[index - 1] ?? 0,
   to,
@@ -20,11 +20,7 @@ const SHADES = [0.26, 0.4, 0.56, 0.76, 1].map((to, index, all) => ({
 }));
 
 const BELLY_BOX = box(-BELLY.rx, BELLY.y - BELLY.rx, 2 * BELLY.rx, 2 * BELLY.rx);
-const STRONG_TEA = teaColor(0.8);
-
-const Liquid = memo(function Liquid({ drink, level }: { drink: Drink; level: number }) {
-  return <Drawing art={{ box: GLASS_BOX, markup: liquid(drink, level) }} />;
-});
+const STRONG_TEA = teaColor(0.66);
 
 /** Strong tea is heavier than water, and lies round the leaves before it spreads. */
 const Settled = memo(function Settled({ level }: { level: number }) {
@@ -38,21 +34,18 @@ const Settled = memo(function Settled({ level }: { level: number }) {
   );
 });
 
-export function Tint({ strength, milk, level }: Infusion & { level: number }) {
-  const showing = SHADES.findIndex(({ to }) => strength <= to);
-  const unmixed = ramp(strength, 0, 0.2) * ramp(strength, 1, 0.4);
+export function Tint({ strength, level }: { strength: number; level: number }) {
+  const fadingIn = SHADES.findIndex(({ to }) => strength <= to);
+  const inSight = SHADES.slice(Math.max(0, fadingIn - 2), fadingIn + 2);
+  const unmixed = ramp(strength, 0, 0.15) * ramp(strength, 0.75, 0.4);
   return (
     <>
-      {SHADES.slice(Math.max(0, showing - 2), showing + 2).map(({ from, to, drink }) => (
-        <Glide key={to} style={{ ...placeOf(GLASS_BOX), opacity: ramp(strength, from, to) }}>
-          <Liquid drink={drink} level={level} />
-        </Glide>
+      <Liquid drink="water" level={level} opacity={ramp(strength, 0.14, 0)} />
+      {inSight.map(({ from, to, drink }) => (
+        <Liquid key={to} drink={drink} level={level} opacity={ramp(strength, from, to)} />
       ))}
-      <Glide style={{ ...placeOf(BELLY_BOX), opacity: 0.8 * unmixed }}>
+      <Glide style={{ ...placeOf(BELLY_BOX), opacity: 0.85 * unmixed }}>
         <Settled level={level} />
-      </Glide>
-      <Glide style={{ ...placeOf(GLASS_BOX), opacity: milk }}>
-        <Liquid drink={KARAK} level={level} />
       </Glide>
     </>
   );

@@ -12,7 +12,7 @@ import { SpokenMinutes } from './SpokenMinutes';
 
 function sayOutlook(t: Translator, steep: Steep) {
   if (steep.phase === 'running') return t(timerText.readyAt, { time: sayTime(t, steep.endsAt) });
-  return t(steep.phase === 'paused' ? timerText.paused : timerText.justReady);
+  return t(steep.phase === 'paused' ? timerText.onHold : timerText.justReady);
 }
 
 export function Countdown({ steep }: { steep: Steep }) {

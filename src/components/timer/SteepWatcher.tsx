@@ -13,12 +13,10 @@ export function SteepWatcher() {
   const steep = useAppSelector(selectSteep);
   const pathname = usePathname();
   const { brewId: olderBrewId } = useGlobalSearchParams();
-  const done = steep?.phase === 'done' ? steep : undefined;
-  const endedAt = done?.endedAt;
+  const endedAt = steep?.phase === 'done' ? steep.endedAt : undefined;
   const onTimer = pathname === '/timer';
   const onRate = pathname === '/rate' && !olderBrewId;
-  // A ring that was stopped before this launch has had its Rate.
-  const handledEnd = useRef(done?.ringing ? undefined : endedAt);
+  const handledEnd = useRef<number>(undefined);
 
   useEffect(() => {
     const isNew = handledEnd.current !== endedAt;

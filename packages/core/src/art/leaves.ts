@@ -29,7 +29,7 @@ export const LEAF_PLACES = [
   { x: 8, lift: 0.66, turn: 24, size: 0.65 },
 ];
 
-export type LeafPlace = (typeof LEAF_PLACES)[number];
+type LeafPlace = (typeof LEAF_PLACES)[number];
 
 /** A rolled dry leaf, as it comes from the tin. */
 export const dryLeaf = (x: number, y: number, turn: number) =>

@@ -4,7 +4,7 @@ export type Box = { x: number; y: number; width: number; height: number };
 /** SVG markup with the box that frames it. The app, the icon script and the server can all draw it. */
 export type Art = { box: Box; markup: string };
 
-export type Stop = readonly [offset: number, color: string, opacity?: number];
+type Stop = readonly [offset: number, color: string, opacity?: number];
 
 export const box = (x: number, y: number, width: number, height: number): Box => ({
   x,

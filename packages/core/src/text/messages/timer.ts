@@ -15,6 +15,12 @@ export const timerText = defineMessages('timer', {
     ae: 'بيزهب الساعة {time}',
     gulf: 'بيجهز الساعة {time}',
   },
+  onHold: {
+    en: 'It will not ring until it is resumed',
+    msa: 'لن يرنّ قبل المتابعة',
+    ae: 'ما بيرنّ لين نكمّل',
+    gulf: 'ما راح يرنّ لين نكمّل',
+  },
   left: {
     en: '{duration} left',
     msa: 'المتبقّي {duration}',
