@@ -81,6 +81,36 @@ test('a clock set back never shows more than the full steep', async ({ page }) =
   await expect(on(page, 'ready-at')).toContainText('3:05');
 });
 
+test('the screen is kept awake only while Timer shows a running steep', async ({ page }) => {
+  await page.addInitScript(() => {
+    globalThis.wakeLocks = 0;
+    navigator.wakeLock.request = async () => {
+      globalThis.wakeLocks += 1;
+      return { release: () => (globalThis.wakeLocks -= 1) };
+    };
+  });
+  const locks = expect.poll(() => page.evaluate(() => globalThis.wakeLocks));
+  await openTimer(page);
+  await locks.toBe(1);
+  for (const [button, held] of Object.entries({
+    pause: 0,
+    resume: 1,
+    back: 0,
+    'steep-bar': 1,
+    finish: 0,
+  })) {
+    await tap(page, button);
+    await locks.toBe(held);
+  }
+});
+
+test('a jump well past the end opens Rate at once', async ({ page }) => {
+  await openTimer(page);
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 400_000));
+  await expect(page).toHaveURL('/rate');
+  await expect(on(page, 'stop-ring')).toBeVisible();
+});
+
 test.describe(() => {
   test.use({ timezoneId: '' });
 

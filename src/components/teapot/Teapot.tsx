@@ -4,7 +4,6 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { BRASS_SHEEN } from '@tea/core/art/brass';
 import { glassBack, glassFront } from '@tea/core/art/glass';
 import { servedDrink } from '@tea/core/art/infusionAt';
-import { water } from '@tea/core/art/liquid';
 import { levelFor } from '@tea/core/art/potShape';
 import { GARNISH, niche, tray } from '@tea/core/art/setting';
 import { SCENE, SPOUT_MOUTH } from '@tea/core/art/teaSet';
@@ -44,9 +43,7 @@ export function Teapot({ steep }: { steep: Steep }) {
         style={styles.stage}
       >
         <MotionContext value={isReduced ? 'reduced' : playState}>
-          <Layer
-            art={scenery(niche(scheme), tray(scheme), glassBack(scheme), water(level, scheme))}
-          />
+          <Layer art={scenery(niche(scheme), tray(scheme), glassBack(scheme))} />
           <Brewing steep={steep} level={level} />
           <Ripples level={level} />
           <Layer art={scenery(glassFront(scheme), GARNISH)} />

@@ -13,10 +13,11 @@ import { Liquid } from './Liquid';
 import { placeOf } from './placeOf';
 
 /** Strengths from gold to deep red. Each is drawn once, and fades in over the one before it. */
-const SHADES = [0.26, 0.4, 0.56, 0.76, 1].map((to, index, all) => ({
+const SHADES = [0.2, 0.38, 0.56, 0.76, 1].map((to, index, all) => ({
   from: all[index - 1] ?? 0,
   to,
-  drink: tea(to),
+  // Any paler, and it would look like milk on a dark ground.
+  drink: tea(Math.max(0.27, to)),
 }));
 
 const BELLY_BOX = box(-BELLY.rx, BELLY.y - BELLY.rx, 2 * BELLY.rx, 2 * BELLY.rx);

@@ -1,5 +1,4 @@
 import { clearAllListeners } from '@reduxjs/toolkit';
-import { requireNativeModule } from 'expo';
 import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { SAMPLE_POT } from '@tea/core/testing/samples';
@@ -8,7 +7,11 @@ import { launchTestStore } from '@/redux/testing/launchTestStore';
 import { renderApp, tap } from '../testing/renderApp';
 
 const timeLeft = () => screen.getByTestId('time-left', { includeHiddenElements: true });
-const wait = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+
+function wait(seconds) {
+  jest.setSystemTime(Date.now() + (seconds - 1) * 1000);
+  return act(() => jest.advanceTimersByTimeAsync(1000));
+}
 
 async function relaunchOnTimer() {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
@@ -32,20 +35,4 @@ test('a screen reader hears the minutes while the digits count the seconds, and 
   await tap('stop-ring');
   await waitFor(() => expect(screen.queryByTestId('stop-ring')).toBeNull());
   expect(screen.getByTestId('ready-banner')).toBeOnTheScreen();
-});
-
-test('the screen is kept awake only while the steep runs', async () => {
-  const locks = new Set();
-  Object.assign(requireNativeModule('ExpoKeepAwake'), {
-    activate: async (tag) => locks.add(tag),
-    deactivate: async (tag) => locks.delete(tag),
-  });
-  await relaunchOnTimer();
-  expect(locks.size).toBe(1);
-  await tap('pause');
-  await waitFor(() => expect(locks.size).toBe(0));
-  await tap('resume');
-  await waitFor(() => expect(locks.size).toBe(1));
-  await tap('finish');
-  await waitFor(() => expect(locks.size).toBe(0));
 });
