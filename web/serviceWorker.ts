@@ -4,6 +4,8 @@ import { getCacheKeyForURL, precacheAndRoute, PrecacheFallbackPlugin } from 'wor
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 import { NetworkOnly } from 'workbox-strategies';
 
+import { openAlert } from './openAlert';
+
 declare const self: ServiceWorkerGlobalScope;
 
 // Pages come from the network when it answers, so a reload always gets the newest build.
@@ -27,3 +29,7 @@ self.addEventListener('message', ({ data }) => {
   const pageScripts = data as string[];
   if (pageScripts.every((script) => getCacheKeyForURL(script))) void self.skipWaiting();
 });
+
+self.addEventListener('notificationclick', (event) =>
+  event.waitUntil(openAlert(event.notification)),
+);

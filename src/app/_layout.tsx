@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { Provider } from 'react-redux';
 
 import { DEFAULT_VOICE } from '@tea/core/text/voice';
+import { AlertWatcher } from '@/components/alerts/AlertWatcher';
 import { AppFrame } from '@/components/shell/AppFrame';
 import { LaunchFault } from '@/components/shell/LaunchFault';
 import { NoticeToast } from '@/components/shell/NoticeToast';
@@ -28,6 +29,7 @@ export default function RootLayout() {
         <Provider store={outcome.store}>
           <Stack screenOptions={{ headerShown: false }} />
           <SteepWatcher />
+          <AlertWatcher />
           <NoticeToast />
         </Provider>
       ) : (

@@ -3,13 +3,11 @@ import Timer from 'lucide-react-native/icons/timer';
 import { useState } from 'react';
 
 import type { Pot } from '@tea/core/dosing/pot';
-import { brewText } from '@tea/core/text/messages/brew';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
-import { useText } from '@/hooks/useText';
 import { selectIsSteeping } from '@/redux/steepSlice';
 import { startSteep } from '@/redux/steepThunks';
-import { Confirm } from '../common/Confirm';
 import { Button } from '../ui/Button';
+import { SecondSteepConfirm } from './SecondSteepConfirm';
 
 type Props = {
   /** Undefined while the pot cannot be worked out. */
@@ -22,7 +20,6 @@ type Props = {
 
 /** Starts a steep and opens Timer. It asks first if another steep is under way. */
 export function StartButton({ pot, label, replace, testID }: Props) {
-  const t = useText();
   const dispatch = useAppDispatch();
   const isSteeping = useAppSelector(selectIsSteeping);
   const [stage, setStage] = useState<'idle' | 'asking' | 'starting'>('idle');
@@ -45,15 +42,7 @@ export function StartButton({ pot, label, replace, testID }: Props) {
         onPress={() => (isSteeping ? setStage('asking') : start())}
       />
       {stage === 'asking' && (
-        <Confirm
-          destructive
-          title={t(brewText.secondSteepTitle)}
-          body={t(brewText.secondSteepBody)}
-          confirmLabel={t(brewText.secondSteepConfirm)}
-          dismissLabel={t(brewText.secondSteepDismiss)}
-          onConfirm={start}
-          onDismiss={() => setStage('idle')}
-        />
+        <SecondSteepConfirm onConfirm={start} onDismiss={() => setStage('idle')} />
       )}
     </>
   );
