@@ -1,5 +1,6 @@
 import { clearAllListeners } from '@reduxjs/toolkit';
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { DEFAULT_VOICE, type Voice } from '@tea/core/text/voice';
 import { launch } from '@/redux/launch';
@@ -26,12 +27,22 @@ async function tryLaunch(): Promise<Outcome> {
   }
 }
 
+// In a browser the router mounts the root again when only the fragment changes, or on Back after
+// a reload. The page keeps its store through that, or it would take the database from itself.
+const keptForPage: { outcome?: Outcome } = {};
+
+async function launchAndKeep() {
+  const outcome = await tryLaunch();
+  if (Platform.OS === 'web') keptForPage.outcome = outcome;
+  return outcome;
+}
+
 /** The store, or why there is none. `outcome` is undefined while the database opens. */
 export function useLaunch() {
-  const [outcome, setOutcome] = useState<Outcome>();
+  const [outcome, setOutcome] = useState(keptForPage.outcome);
 
   useEffect(() => {
-    void tryLaunch().then(setOutcome);
+    if (!keptForPage.outcome) void launchAndKeep().then(setOutcome);
   }, []);
 
   useEffect(() => {
@@ -43,7 +54,7 @@ export function useLaunch() {
 
   // Android can unmount the app and keep its process, where old listeners would go on running.
   useEffect(() => {
-    if (outcome && 'store' in outcome)
+    if (outcome && 'store' in outcome && !keptForPage.outcome)
       return () => void outcome.store.dispatch(clearAllListeners());
   }, [outcome]);
 
