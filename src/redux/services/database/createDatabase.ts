@@ -2,6 +2,9 @@ import { createQueue } from '../createQueue';
 import { MIGRATIONS } from './migrations';
 import { DatabaseUnavailable, type Database, type Sql } from './types';
 
+// A long log's indexes outgrow the default 2 MB, and in a browser each page that misses is slow.
+const MAX_CACHE_KIB = 64 * 1024;
+
 async function inTransaction<Result>(sql: Sql, work: (sql: Sql) => Promise<Result>) {
   await sql.execAsync('BEGIN IMMEDIATE');
   try {
@@ -29,6 +32,7 @@ async function migrate(sql: Sql) {
 
 /** Transactions on one connection would interleave, so all work waits in one queue. */
 export async function createDatabase(sql: Sql): Promise<Database> {
+  await sql.execAsync(`PRAGMA cache_size = -${MAX_CACHE_KIB}; PRAGMA temp_store = MEMORY;`);
   await migrate(sql);
   const enqueue = createQueue();
   return {
