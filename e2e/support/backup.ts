@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
 
 import { on, tap } from './app';
 
@@ -9,12 +10,13 @@ export async function downloadBy(page: Page, testID: string) {
   return readFile(await download.path());
 }
 
-/** On /backup: gives Import a file. */
-export async function pickBackup(page: Page, content: string | Buffer) {
+/** On /backup: gives Import a file, by its content or by its address on disk. */
+export async function pickBackup(page: Page, content: string | Buffer | URL) {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     tap(page, 'import-backup'),
   ]);
+  if (content instanceof URL) return chooser.setFiles(fileURLToPath(content));
   await chooser.setFiles({
     name: 'backup.json',
     mimeType: 'application/json',

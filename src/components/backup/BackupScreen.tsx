@@ -17,7 +17,7 @@ export function BackupScreen() {
   const { state, saveBackup, saveLog, pick, merge, dismiss } = useBackup();
   const action = { end: null, disabled: state.stage === 'working' };
   return (
-    <Page title={t(moreSettingsText.backup)} footer={<BackupStatus state={state} />}>
+    <Page title={t(moreSettingsText.backup)}>
       <Card flush>
         <ListRow
           {...action}
@@ -46,6 +46,7 @@ export function BackupScreen() {
           onPress={pick}
         />
       </Card>
+      <BackupStatus state={state} />
       {state.stage === 'asking' && (
         <ImportDialog
           backup={state.backup}

@@ -80,7 +80,7 @@ export function StickerPicker({ recipe }: { recipe: NamedRecipe }) {
 }
 
 const useStyles = makeStyles((colors) => ({
-  choice: { flexGrow: 1 },
+  choice: { flexGrow: 1, minWidth: '30%' },
   stage: {
     alignItems: 'center',
     paddingVertical: space.md,

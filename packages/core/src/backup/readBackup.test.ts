@@ -43,6 +43,7 @@ test.each([
   ['foreign', '{"beans": [], "version": 1}'],
   ['foreign', 'null'],
   ['malformed', FILE.replace('"version":1,', '"version":1,,')],
+  ['malformed', FILE.replace(/\}\n$/, ',}')],
   ['newer', changed((json) => (json.version = 2))],
   ['badField', changed((json) => delete json.brews)],
   ['badField', changed((json) => (json.settings.teaSpoonG = 0))],

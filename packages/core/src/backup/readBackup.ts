@@ -6,7 +6,7 @@ import { BACKUP_FORMAT, BACKUP_VERSION, BATCH_SIZE, portableSettings, type Backu
 import type { BackupFault } from './backupFault';
 
 const OPENING = `{"format":"${BACKUP_FORMAT}"`;
-const CLOSING = ']}';
+const CLOSING = /\],?\}/;
 const EDGE_CHARS = 200;
 
 const signature = z.object({ format: z.literal(BACKUP_FORMAT), version: z.unknown().optional() });
@@ -30,7 +30,7 @@ function whyNotJson(text: string): BackupFault {
   const start = text.slice(0, EDGE_CHARS).replace(/\s/g, '');
   const end = text.slice(-EDGE_CHARS).replace(/\s/g, '');
   if (!start.includes(BACKUP_FORMAT) && !OPENING.startsWith(start)) return { fault: 'foreign' };
-  return { fault: end.includes(CLOSING) ? 'malformed' : 'cutOff' };
+  return { fault: CLOSING.test(end) ? 'malformed' : 'cutOff' };
 }
 
 function badField({ issues: [issue] }: z.ZodError) {

@@ -46,7 +46,7 @@ export function captionsOf(t: Translator, recipe: NamedRecipe): Caption[] {
       const column = { x, width: pitch - COLUMN_GAP };
       return [
         { ...column, ...QUIET, y: 375, size: 14, text: t(label) },
-        { ...column, ...LOUD, y: 402, size: 25, text },
+        { ...column, ...LOUD, y: 402, size: pitch * 0.27, text },
       ];
     }),
     { ...ACROSS, ...QUIET, y: 437, size: 12, text: footnote },
