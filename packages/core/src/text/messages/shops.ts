@@ -10,7 +10,12 @@ export const shopText = defineMessages('shops', {
   QA: { en: 'Qatar', msa: 'قطر', ae: 'قطر' },
   BH: { en: 'Bahrain', msa: 'البحرين', ae: 'البحرين' },
   OM: { en: 'Oman', msa: 'عُمان', ae: 'عُمان' },
-  comingSoon: { en: 'Coming soon', msa: 'قريبًا', ae: 'جريب إن شاء الله', gulf: 'قريب إن شاء الله' },
+  comingSoon: {
+    en: 'Coming soon to {country}',
+    msa: 'قريبًا في {country}',
+    ae: 'جريب في {country}',
+    gulf: 'قريب في {country}',
+  },
   onlyEmirates: {
     en: 'For now the shops are in the UAE only.',
     msa: 'المتاجر متاحة حاليًا في الإمارات فقط.',

@@ -1,0 +1,1 @@
+export { ShopsScreen as default } from '@/components/shops/ShopsScreen';

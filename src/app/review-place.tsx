@@ -1,0 +1,1 @@
+export { ReviewPlaceScreen as default } from '@/components/shops/form/ReviewPlaceScreen';
