@@ -217,6 +217,22 @@ test('a third report hides a dose, and its dismissal brings it back', async ({
   await expect(on(page, 'shared-dose')).toBeVisible();
 });
 
+test('an author has no name until a moderator approves it', async ({ page, server }) => {
+  const [author, name] = [await apiMember(server), uniqueName()];
+  const tea = await publishTea(author, moderator);
+  await author.call('PUT /account/name', { displayName: name });
+  await join(page, server, moderator.email);
+  await openType(page, tea);
+  await expect(on(page, 'shared-dose')).toContainText('من أهل الچاي');
+
+  await tap(page, 'back', 'back', 'tab-settings', 'open-moderation', 'queue-names');
+  await named(page, 'item-name', name).getByTestId('approve').click();
+  await expect(named(page, 'item-name', name)).toBeHidden();
+  await tap(page, 'back');
+  await openType(page, tea);
+  await expect(on(page, 'shared-dose')).toContainText(name);
+});
+
 test('offline, Community says so and Retry brings the list', async ({ page, server, context }) => {
   const { brandName } = await publishTea(await apiMember(server), moderator);
   await onboard(page);

@@ -33,9 +33,7 @@ function Submissions() {
   return (
     <PagedList
       query={submissions}
-      header={unsent.map((each) => (
-        <UnsentCard key={each.id} unsent={each} />
-      ))}
+      header={unsent.length > 0 && unsent.map((each) => <UnsentCard key={each.id} unsent={each} />)}
       empty={unsent.length > 0 ? null : <NothingShared title={submissionText.none} />}
       renderItem={(item) => <SubmissionCard item={item} />}
     />

@@ -215,6 +215,17 @@ describe('deleting an account', () => {
     expect((await readType(tea.typeId)).body).toMatchObject({ authorId: null });
   });
 
+  test('keeps a published place, without its owner or their note', async () => {
+    const place = { name: 'Shop', category: 'shop', lat: 25, lon: 55, status: 'published' };
+    await server.db
+      .insert(places)
+      .values({ ...place, authorId: aisha.id, note: 'Next to my home' });
+    await aisha.call('DELETE /account');
+    expect(await server.db.select().from(places)).toMatchObject([
+      { ...place, authorId: null, note: '' },
+    ]);
+  });
+
   test('removes what is pending, rejected or used by nobody else', async () => {
     const teas = [
       await submitTea(aisha),

@@ -57,5 +57,6 @@ export async function forgetMember(tx: Db, userId: string) {
     'place',
     and(eq(places.authorId, userId), ne(places.status, 'published')),
   );
+  await tx.update(places).set({ note: '' }).where(eq(places.authorId, userId));
   await forgetReportsOf(tx, userId);
 }

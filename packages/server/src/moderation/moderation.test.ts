@@ -191,6 +191,14 @@ describe('reports', () => {
     expect((await report(author, (await publishDose()).target)).body.code).toBe('ownTarget');
   });
 
+  test('the twenty-first report of a day is refused', async () => {
+    const statuses = [];
+    for (const { id } of await signInMany(21)) {
+      statuses.push((await report(readers[0], { targetType: 'user', targetId: id })).status);
+    }
+    expect(statuses).toEqual([...Array(20).fill(204), 429]);
+  });
+
   test('an item comes back when all its reporters have deleted their accounts', async () => {
     const { typeId, target } = await publishDose();
     await reportTogether(readers, target);

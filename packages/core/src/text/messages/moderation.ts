@@ -26,7 +26,7 @@ export const moderationText = defineMessages('moderation', {
   approvesParents: {
     en: 'Approving also publishes the brand and type names on the card.',
     msa: 'القبول ينشر أيضًا اسمَي العلامة والنوع الظاهرين في البطاقة.',
-    ae: 'القبول ينشر بعد اسم الماركة والنوع اللي في البطاقة.',
+    ae: 'لو قبلنا الطلب بينتشر وياه اسم الماركة والنوع اللي في البطاقة.',
   },
   rejectBody: {
     en: 'The author sees this reason. Any types and doses under the item are rejected with it.',
