@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 import { APP_SCHEME } from '@tea/core/link/appLink';
+import { LINK_PATH } from '@tea/core/link/linkFormat';
 import { BLOCKED_PERMISSIONS } from './blockedPermissions';
 import type { BuildSettings } from './buildSettings';
 import { DEFAULT_ADAPTIVE_ICON } from './icons';
@@ -22,7 +23,7 @@ export const androidConfig = ({
     // Repeated here, because the alternative icons' aliases get only these filters.
     { ...OPENS_LINKS, data: { scheme: APP_SCHEME } },
     ...(host
-      ? [{ ...OPENS_LINKS, autoVerify: true, data: { scheme: 'https', host, path: '/d' } }]
+      ? [{ ...OPENS_LINKS, autoVerify: true, data: { scheme: 'https', host, path: LINK_PATH } }]
       : []),
   ],
 });

@@ -13,7 +13,6 @@ export function AlertWatcher() {
   const steep = useAppSelector(selectSteep);
 
   useEffect(() => {
-    // Not sooner: at launch, a steep that is still ringing is what opens Rate.
     void dispatch(noticeStoppedRings());
     return dispatch((_, getState, { notifications }) =>
       notifications.subscribe(({ type }) => {

@@ -33,7 +33,7 @@ async function show(id: string, kind: AlertKind, { title, body }: AlertWords) {
   return notification;
 }
 
-// From public/alert-clicks.js, which runs in the service worker.
+// From web/openAlert.ts, which runs in the service worker.
 navigator.serviceWorker?.addEventListener('message', ({ data }) => {
   if (data?.openedAlert) events.emit({ id: data.openedAlert, type: 'opened' });
 });
