@@ -217,6 +217,25 @@ test('a third report hides a dose, and its dismissal brings it back', async ({
   await expect(on(page, 'shared-dose')).toBeVisible();
 });
 
+test('a reported place goes when a moderator approves the report', async ({ page, server }) => {
+  const place = { name: uniqueName(), category: 'karak', address: 'دبي', lat: 25.2, lon: 55.3 };
+  const { body } = await (await apiMember(server)).call('POST /suggestions', place);
+  await moderator.call(`PUT /moderation/places/${body.id}`, place);
+  await join(page, server, moderator.email);
+  await tap(page, 'tab-shops');
+  await named(page, 'place-row', place.name).click();
+  await tap(page, 'flag-place', 'reportContent');
+  await fill(page, { reason: 'المحل سكّر' });
+  await tap(page, 'confirm', 'back', 'tab-settings', 'open-moderation', 'queue-reports');
+
+  await named(page, 'item-place', place.name).getByTestId('approve').click();
+  await fill(page, { reason: 'صح، سكّر' });
+  await tap(page, 'confirm', 'back', 'open-my-reports');
+  await expect(on(page, 'report-actioned')).toBeVisible();
+  await tap(page, 'back', 'tab-shops');
+  await expect(page.getByTestId('place-row').filter({ hasText: place.name })).toHaveCount(0);
+});
+
 test('an author has no name until a moderator approves it', async ({ page, server }) => {
   const [author, name] = [await apiMember(server), uniqueName()];
   const tea = await publishTea(author, moderator);
