@@ -4,7 +4,7 @@ import { addTea, expectWords, on, onboard, tap } from './support/app';
 import { checkScreen } from './support/checkScreen';
 import { expect, test } from './support/test';
 
-/** Headless Chromium shows no notifications, so they are recorded. Sounds really play, and are noted. */
+/** Stands in for the prompt and its notifications. Sounds really play, and are counted. */
 async function watchAlerts(page: Page, answer: NotificationPermission) {
   await page.addInitScript((given) => {
     const seen = { prompts: 0, notifications: [], chimes: 0, rings: 0 };
@@ -109,3 +109,22 @@ for (const language of ['ae', 'msa', 'gulf']) {
     await checkScreen(page, `settings-alerts.${language}`);
   });
 }
+
+test.describe('with the service worker', () => {
+  test.use({ serviceWorkers: 'allow', permissions: ['notifications'] });
+
+  test('the browser really shows the notification, and Stop takes it away', async ({ page }) => {
+    const expectShown = expect.poll(() =>
+      page.evaluate(async () => {
+        const shown = await (await navigator.serviceWorker.ready).getNotifications();
+        return shown.map(({ title, dir }) => [title, dir]);
+      }),
+    );
+    await onboard(page);
+    await page.evaluate(async () => void (await navigator.serviceWorker.ready));
+    await tap(page, 'tab-settings', 'test-ring');
+    await expectShown.toEqual([['نجرّب الرنّة', 'rtl']]);
+    await tap(page, 'test-ring');
+    await expectShown.toEqual([]);
+  });
+});
