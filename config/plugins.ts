@@ -14,7 +14,7 @@ export const plugins = ({
 }: BuildSettings): ExpoConfig['plugins'] => [
   // The first plugin's changes are made last.
   './config/withoutPush',
-  ['expo-router', { asyncRoutes: { web: true } }],
+  'expo-router',
   ['expo-localization', { supportsRTL: true, forcesRTL: true, supportedLocales: ['ar'] }],
   'expo-sqlite',
   'expo-dev-client',

@@ -52,6 +52,13 @@ describe('sync', () => {
     expect([await device.unsynced(), await storedFor(member)]).toEqual([[bad], [good]]);
   });
 
+  test('a log longer than a batch and a page reaches another device', async () => {
+    const [one, other] = [await createDevice(send, member), await createDevice(send, member)];
+    await one.save(recordSetOf(Array.from({ length: 1200 }, () => brewEntry())));
+    expect([await one.sync(), await other.sync()]).toEqual(['synced', 'synced']);
+    expect(await other.entries()).toEqual(await one.entries());
+  });
+
   test('a tea added on two devices ends as one brand and type, with both doses', async () => {
     const [one, other] = [await createDevice(send, member), await createDevice(send, member)];
     const first = familyEntries();

@@ -105,6 +105,13 @@ describe('the API', () => {
     expect([reply.statusCode, reply.json().code]).toEqual([400, 'invalid']);
   });
 
+  test('takes a request that is labelled as JSON and has no body', async () => {
+    const { accessToken } = await server.signIn();
+    const headers = { 'content-type': 'application/json', authorization: `Bearer ${accessToken}` };
+    const reply = await server.app.inject({ method: 'DELETE', url: '/api/account', headers });
+    expect(reply.statusCode).toBe(204);
+  });
+
   test('limits the rate of each account apart', async () => {
     const [eager, other] = [await server.signIn(), await server.signIn()];
     const replies = await Promise.all(

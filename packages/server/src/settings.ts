@@ -21,10 +21,21 @@ function wholeNumber(min: number, max: number) {
   return z.coerce.number(error).int(error).min(min, error).max(max, error);
 }
 
-const fingerprints = z
-  .string()
-  .transform((list) => list.toUpperCase().split(/\s*,\s*/))
-  .pipe(z.array(matching(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'AB:CD:… (32 pairs)')));
+const listOf = (item: z.ZodType<string, string>) =>
+  z
+    .string()
+    .transform((list) => list.split(/\s*,\s*/))
+    .pipe(z.array(item));
+
+const fingerprint = matching(
+  /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/i,
+  'AB:CD:… (32 pairs)',
+).toUpperCase();
+
+const network = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'must look like 127.0.0.1,10.0.0.0/8',
+);
 
 const privateKey = z.string().transform((pem, context) => {
   try {
@@ -48,7 +59,7 @@ const variables = z.object({
   MAIL_FROM: text,
   CONTACT_EMAIL: z.email('must be an email address').optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
-  TRUSTED_PROXIES: text,
+  TRUSTED_PROXIES: listOf(network).optional(),
   CORS_ORIGIN: origin.optional(),
   REQUESTS_PER_MINUTE: wholeNumber(1, 100_000_000).default(1200),
   GOOGLE_CLIENT_ID: text,
@@ -64,7 +75,7 @@ const variables = z.object({
   MAP_TILE_ATTRIBUTION: z.string().default(''),
   IOS_APP_ID: matching(/^[A-Z0-9]{10}\.[\w.-]+$/, 'ABCDE12345.com.example.tea').optional(),
   ANDROID_PACKAGE: matching(/^[a-z]\w*(\.[a-z]\w*)+$/i, 'com.example.tea').optional(),
-  ANDROID_CERT_SHA256: fingerprints.optional(),
+  ANDROID_CERT_SHA256: listOf(fingerprint).optional(),
 });
 
 export type Settings = z.infer<typeof variables>;

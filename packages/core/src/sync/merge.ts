@@ -2,8 +2,10 @@ import type { AnyRecord } from '../model/recordSet';
 
 const contentOf = (record: AnyRecord) => JSON.stringify(record, Object.keys(record).sort());
 
-export const isSameVersion = (one: AnyRecord, other: AnyRecord) =>
-  one === other || contentOf(one) === contentOf(other);
+export const isSameVersion = (one: AnyRecord, other: Record<string, unknown>) =>
+  Object.entries(one).every(([field, value]) =>
+    Array.isArray(value) ? String(value) === String(other[field]) : value === other[field],
+  );
 
 /**
  * Of two versions of a record, the one to keep: the later, then a delete, then by content.

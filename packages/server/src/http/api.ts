@@ -24,7 +24,10 @@ export async function api(app: FastifyInstance, { listen, providers }: Options) 
     keyGenerator: (request) => request.user?.id ?? request.ip,
     errorResponseBuilder: () => new Refusal(429, apiErrorText.tooManyRequests),
   });
-  app.addHook('onRequest', (_request, reply, done) => {
+  app.addHook('onRequest', ({ raw: { headers } }, reply, done) => {
+    // Many clients label every request as JSON, which Fastify refuses when there is no body.
+    const hasBody = Number(headers['content-length']) > 0 || headers['transfer-encoding'];
+    if (!hasBody) headers['content-type'] = undefined;
     reply.header('cache-control', 'no-store');
     done();
   });

@@ -4,7 +4,7 @@ import { recordSetOf, restated } from '@tea/core/sync/syncRecord';
 import { putRecords } from '../database/records';
 import { GUEST, writeState } from '../database/state';
 import type { Sql } from '../database/types';
-import { selectEntries, selectHeld } from './syncQueries';
+import { hasRecords, selectEntries, selectHeld } from './syncQueries';
 
 export const cursorKey = (accountId: string) => `cursor:${accountId}`;
 
@@ -18,10 +18,7 @@ export async function forgetWhatIsSynced(sql: Sql, accountId: string) {
   }
 }
 
-export async function hasGuestBook(sql: Sql) {
-  const live = RECORD_KINDS.map((kind) => `SELECT 1 FROM ${kind} WHERE owner = ?1 AND deleted = 0`);
-  return (await sql.getAllAsync(`${live.join(' UNION ALL ')} LIMIT 1`, [GUEST])).length > 0;
-}
+export const hasGuestBook = (sql: Sql) => hasRecords(sql, GUEST, 'deleted = 0');
 
 /**
  * Moves one owner's records into another's book, and leaves that one open. The two can share ids,

@@ -6,7 +6,14 @@ import type { Database, Sql } from '../database/types';
 import { ApiError } from '../network/ApiError';
 import type { Client } from '../network/createHttp';
 import { cursorKey } from './owners';
-import { selectUnsynced, storeFoldedTwins, storePulled, storeReceipts } from './syncQueries';
+import {
+  hasRecords,
+  selectUnsyncedBook,
+  selectUnsyncedBrews,
+  storeFoldedTwins,
+  storePulled,
+  storeReceipts,
+} from './syncQueries';
 
 export type SyncOptions = {
   accountId: string;
@@ -39,7 +46,7 @@ export async function syncBook(call: Client<typeof syncRoutes>, options: SyncOpt
       if (!isOpen) throw new ApiError({ code: 'unauthorized' });
       return work(sql);
     };
-  const readUnsynced = () => database.read(inOwnBook(selectUnsynced));
+  const readUnsynced = () => database.read(inOwnBook(selectUnsyncedBook));
   const store = (work: (sql: Sql) => Promise<RecordSet>) =>
     database.write(inOwnBook(work), (news) => entriesOf(news).length > 0 && onArrived(news));
 
@@ -56,6 +63,13 @@ export async function syncBook(call: Client<typeof syncRoutes>, options: SyncOpt
       refused += receipts.filter(({ outcome }) => outcome === 'refused').length;
       count(records);
     }
+  }
+
+  async function pushBrews(afterId = ''): Promise<void> {
+    const brews = await database.read(inOwnBook((sql) => selectUnsyncedBrews(sql, afterId)));
+    await push(brews);
+    const lastOfFullBatch = brews[MAX_PUSH_RECORDS - 1];
+    if (lastOfFullBatch) return pushBrews(lastOfFullBatch.record.id);
   }
 
   async function pull(): Promise<void> {
@@ -79,8 +93,10 @@ export async function syncBook(call: Client<typeof syncRoutes>, options: SyncOpt
     unsynced = await readUnsynced();
   }
   await push(inPushOrder(unsynced));
+  await pushBrews();
   await pull();
 
   if (refused > 0) return 'failed';
-  return (await readUnsynced()).length > 0 ? 'waiting' : 'synced';
+  const hasNewEdits = await database.read((sql) => hasRecords(sql, accountId, 'unsynced = 1'));
+  return hasNewEdits ? 'waiting' : 'synced';
 }

@@ -1,27 +1,56 @@
 import type { Receipt } from '@tea/core/api/sync';
-import { edited, RECORD_KINDS, type RecordSet } from '@tea/core/model/recordSet';
+import { edited, RECORD_KINDS, type RecordKind, type RecordSet } from '@tea/core/model/recordSet';
 import { foldTwins } from '@tea/core/sync/foldTwins';
 import { isSameVersion, merge } from '@tea/core/sync/merge';
-import { entriesOf, recordSetOf, type SyncRecord } from '@tea/core/sync/syncRecord';
+import {
+  entriesOf,
+  MAX_PUSH_RECORDS,
+  recordSetOf,
+  type SyncRecord,
+} from '@tea/core/sync/syncRecord';
 import { putRecords, selectOpenBook, selectRecords } from '../database/records';
 import type { Sql, SqlValue } from '../database/types';
 
-export async function selectEntries(sql: Sql, clause: string, params: SqlValue[] = []) {
-  const kinds = RECORD_KINDS.map(async (kind) => [
-    kind,
-    await selectRecords(sql, kind, clause, params),
-  ]);
-  return entriesOf(Object.fromEntries(await Promise.all(kinds)));
+export async function selectEntries(
+  sql: Sql,
+  clause: string,
+  params: SqlValue[] = [],
+  kinds: readonly RecordKind[] = RECORD_KINDS,
+) {
+  const found = kinds.map(async (kind) => [kind, await selectRecords(sql, kind, clause, params)]);
+  return entriesOf(Object.fromEntries(await Promise.all(found)));
 }
 
-export const selectUnsynced = (sql: Sql) => selectEntries(sql, 'unsynced = 1');
+export const selectUnsyncedBook = (sql: Sql) =>
+  selectEntries(
+    sql,
+    'unsynced = 1',
+    [],
+    RECORD_KINDS.filter((kind) => kind !== 'brews'),
+  );
+
+/** A batch at a time, so that a long log neither fills the memory nor holds up the user's writes. */
+export const selectUnsyncedBrews = (sql: Sql, afterId: string) =>
+  selectEntries(
+    sql,
+    'unsynced = 1 AND id > ? ORDER BY id LIMIT ?',
+    [afterId, MAX_PUSH_RECORDS],
+    ['brews'],
+  );
+
+export async function hasRecords(sql: Sql, owner: string, condition: string) {
+  const any = RECORD_KINDS.map((kind) => `SELECT 1 FROM ${kind} WHERE owner = ?1 AND ${condition}`);
+  return (await sql.getAllAsync(`${any.join(' UNION ALL ')} LIMIT 1`, [owner])).length > 0;
+}
 
 /** This device's versions of the given records, by id. */
 export async function selectHeld(sql: Sql, entries: SyncRecord[], condition = 'TRUE') {
-  const ids = JSON.stringify(entries.map(({ record }) => record.id));
-  const held = await selectEntries(sql, `${condition} AND id IN (SELECT value FROM json_each(?))`, [
-    ids,
-  ]);
+  const held = await selectEntries(
+    sql,
+    `${condition} AND id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(entries.map(({ record }) => record.id))],
+    [...new Set(entries.map(({ kind }) => kind))],
+  );
   return new Map(held.map(({ record }) => [record.id, record]));
 }
 
