@@ -6,13 +6,13 @@ import {
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 
 /** Why there is no position. `blocked` is a refusal that only the system's settings can undo. */
 export type Obstacle = 'unasked' | 'refused' | 'blocked' | 'unavailable';
 
-type Reading = { position?: { lat: number; lon: number }; obstacle?: Obstacle };
+type Reading = { lat?: number; lon?: number; obstacle?: Obstacle };
 
 async function locate({ mayAsk }: { mayAsk: boolean }): Promise<Reading> {
   try {
@@ -25,7 +25,7 @@ async function locate({ mayAsk }: { mayAsk: boolean }): Promise<Reading> {
       accuracy: Accuracy.Balanced,
       mayShowUserSettingsDialog: mayAsk,
     });
-    return { position: { lat: coords.latitude, lon: coords.longitude } };
+    return { lat: coords.latitude, lon: coords.longitude };
   } catch {
     return { obstacle: 'unavailable' };
   }
@@ -49,5 +49,12 @@ export function usePosition() {
     }, []),
   );
 
-  return { ...reading, ask: () => locate({ mayAsk: true }).then(setReading) };
+  // A reading that has not moved keeps its identity, so nothing is sorted or drawn again.
+  const { lat, lon, obstacle } = reading;
+  const position = useMemo(
+    () => (lat === undefined || lon === undefined ? undefined : { lat, lon }),
+    [lat, lon],
+  );
+
+  return { position, obstacle, ask: () => locate({ mayAsk: true }).then(setReading) };
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import type { Place } from '@tea/core/api/places';
@@ -29,7 +29,8 @@ type Props = {
 
 export function PlacesMap({ places, position }: Props) {
   const t = useText();
-  const [view, setView] = useState<Bounds>(COUNTRY_BOUNDS);
+  const [latestView, setView] = useState<Bounds>(COUNTRY_BOUNDS);
+  const view = useDeferredValue(latestView);
   const [chosen, setChosen] = useState<Place[]>();
   const close = () => setChosen(undefined);
 

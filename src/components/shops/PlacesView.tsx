@@ -1,5 +1,5 @@
 import Store from 'lucide-react-native/icons/store';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { Place } from '@tea/core/api/places';
@@ -23,13 +23,13 @@ export function PlacesView({ byName, asMap }: { byName: Place[]; asMap: boolean 
   const { position, obstacle, ask } = usePosition();
   const [categories, setCategories] = useState<PlaceCategory[]>([]);
 
+  // A chip answers its tap at once, and the rows or pins follow.
+  const applied = useDeferredValue(categories);
+  const nearest = useMemo(() => position && sortByDistance(byName, position), [byName, position]);
+  const ordered = asMap ? byName : (nearest ?? byName);
   const matching = useMemo(
-    () => byName.filter(({ category }) => categories.length === 0 || categories.includes(category)),
-    [byName, categories],
-  );
-  const listed = useMemo(
-    () => (position ? sortByDistance(matching, position) : matching),
-    [matching, position],
+    () => ordered.filter(({ category }) => applied.length === 0 || applied.includes(category)),
+    [ordered, applied],
   );
 
   const hasPlaces = byName.length > 0;
@@ -48,7 +48,7 @@ export function PlacesView({ byName, asMap }: { byName: Place[]; asMap: boolean 
   return (
     <List
       testID="place-list"
-      data={listed}
+      data={matching}
       renderItem={({ item }) => <PlaceRow place={item} position={position} />}
       ListHeaderComponent={
         <Column gap="sm">

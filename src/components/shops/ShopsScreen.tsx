@@ -3,7 +3,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import ListIcon from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { LIVE_COUNTRY, type Country } from '@tea/core/places/countries';
@@ -30,6 +30,7 @@ export function ShopsScreen() {
   const { asMember, signInPrompt } = useSignInPrompt();
   const [country, setCountry] = useState<Country>(LIVE_COUNTRY);
   const [asMap, setAsMap] = useState(false);
+  const drawsMap = useDeferredValue(asMap);
   const isLive = country === LIVE_COUNTRY;
 
   const query = usePlacesQuery(LIVE_COUNTRY);
@@ -67,7 +68,7 @@ export function ShopsScreen() {
       }
     >
       {isLive &&
-        (places ? <PlacesView byName={places} asMap={asMap} /> : <QueryState query={query} />)}
+        (places ? <PlacesView byName={places} asMap={drawsMap} /> : <QueryState query={query} />)}
       {!isLive && (
         <EmptyState
           icon={Hourglass}
