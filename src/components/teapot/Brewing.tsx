@@ -19,8 +19,11 @@ import { Tint } from './Tint';
 const MILK = '#FFF6E3';
 const WHOLE_STAGE = placeOf(SCENE);
 
-/** Always darker than the tea round it. It changes in steps, so that it is seldom redrawn. */
-const plumeColor = (strength: number) => teaColor(0.55 + Math.round(strength * 7) / 10);
+/** For what can change in steps, and so is seldom redrawn. */
+const coarse = (strength: number) => Math.round(strength * 8) / 8;
+
+/** Always darker than the tea round it. */
+const plumeColor = (strength: number) => teaColor(0.55 + 0.7 * coarse(strength));
 
 function useIsNextSecond(second: number) {
   const [last, setLast] = useState({ second, isNext: true });
@@ -35,14 +38,14 @@ export function Brewing({ steep, level }: { steep: Steep; level: number }) {
   const glides = useIsNextSecond(steepedSec) && motion === 'running';
   const { strength, milk } = infusionAt(steep.pot, steepedSec);
   const soakedSec = motion === 'reduced' ? UNFURLED_SEC : Math.min(steepedSec, UNFURLED_SEC);
-  const seeping = ramp(steepedSec, 4, 12) * ramp(strength, 1, 0.7);
+  const seeping = ramp(steepedSec, 6, 14) * ramp(strength, 1, 0.7);
   return (
     <GlideContext value={glides ? 1000 : 0}>
       <Tint strength={strength} level={level} />
       <Glide style={{ ...WHOLE_STAGE, opacity: seeping }}>
-        <Plumes color={plumeColor(strength)} level={level} />
+        {seeping > 0 && milk < 1 && <Plumes color={plumeColor(strength)} level={level} />}
       </Glide>
-      <Glide style={{ ...WHOLE_STAGE, opacity: 1 - 0.45 * strength }}>
+      <Glide style={{ ...WHOLE_STAGE, opacity: 1 - 0.45 * coarse(strength) }}>
         <Leaves level={level} soakedSec={soakedSec} />
         <Bubbles level={level} />
       </Glide>

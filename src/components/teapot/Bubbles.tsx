@@ -7,7 +7,6 @@ import { percent, placeOf } from './placeOf';
 
 const BUBBLES = [
   { x: -30, periodMs: 4500, phase: 0.55 },
-  { x: -14, periodMs: 3000, phase: 0 },
   { x: 34, periodMs: 3000, phase: 0.5 },
 ];
 

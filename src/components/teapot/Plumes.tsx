@@ -15,9 +15,8 @@ const BILLOW = css.keyframes({
 
 const SOURCES = [
   { x: -30, lean: -9, width: 1, phase: 0.6 },
-  { x: 32, lean: 9, width: -0.9, phase: 0.35 },
-  { x: -4, lean: -2, width: -1.15, phase: 0.1 },
-  { x: 8, lean: 4, width: 1.1, phase: 0.85 },
+  { x: 32, lean: 9, width: -0.9, phase: 0.27 },
+  { x: 2, lean: -2, width: -1.2, phase: 0.94 },
 ];
 
 type Props = { color: string; level: number; sinking?: boolean };

@@ -17,7 +17,7 @@ const rise = (side: number) =>
         { scaleY: 0.35 },
       ],
     },
-    '30%': { opacity: 0.9 },
+    '25%, 55%': { opacity: 1 },
     to: {
       opacity: 0,
       transform: [
@@ -29,7 +29,7 @@ const rise = (side: number) =>
     },
   });
 
-const WISPS = [rise(1), rise(-0.8), rise(0.7)];
+const WISPS = [rise(1), rise(-0.8)];
 
 export function Steam({ from }: { from: Point }) {
   const art = steam(INKS[useScheme()].steam);

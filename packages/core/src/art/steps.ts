@@ -1,6 +1,6 @@
 import type { GuideStep } from '../dosing/guideSteps';
 import { brass, BRASS, BRASS_SHEEN, lid } from './brass';
-import { INKS, WHITE, type Scheme } from './inks';
+import { INKS, type Scheme } from './inks';
 import { istikanaGlass, poured, saucer } from './istikana';
 import { kettle } from './kettle';
 import { dryLeaf } from './leaves';

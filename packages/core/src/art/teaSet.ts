@@ -3,7 +3,7 @@ import { glassBack, glassFront } from './glass';
 import { INKS, type Scheme } from './inks';
 import { istikana, ISTIKANA_BOX } from './istikana';
 import { LEAF, LEAF_PLACES, restingY } from './leaves';
-import { liquid, tea, type Drink } from './liquid';
+import { liquid, tea } from './liquid';
 import { levelFor } from './potShape';
 import { GARNISH, tray } from './setting';
 import { box, faded, placed, type Art } from './svg';
