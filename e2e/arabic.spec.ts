@@ -1,22 +1,6 @@
-import type { Locator } from '@playwright/test';
-
 import { addTea, fill, on, onboard, tap } from './support/app';
+import { drawnOrder } from './support/drawnOrder';
 import { expect, test } from './support/test';
-
-/** The given pieces of an element's text, in the order they are drawn from left to right. */
-const leftToRight = (locator: Locator, pieces: string[]) =>
-  locator.evaluate((element, wanted) => {
-    const leftOf = (piece: string) => {
-      const texts = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
-      while (!texts.nextNode().textContent.includes(piece));
-      const start = texts.currentNode.textContent.indexOf(piece);
-      const range = new Range();
-      range.setStart(texts.currentNode, start);
-      range.setEnd(texts.currentNode, start + piece.length);
-      return range.getBoundingClientRect().left;
-    };
-    return wanted.toSorted((first, second) => leftOf(first) - leftOf(second));
-  }, pieces);
 
 test.beforeEach(({ page }) => onboard(page));
 
@@ -41,24 +25,28 @@ test('voice, form of address and digits change at once, messages and labels too'
 
 test('mixed text keeps its order', async ({ page }) => {
   await addTea(page, { brand: 'Lipton (Yellow) 100', type: '3 Roses' });
-  expect(await leftToRight(on(page, 'book-brand'), ['100', ')', '(', 'Lipton'])).toEqual([
+  expect(await drawnOrder(on(page, 'book-brand'), ['100', ')', '(', 'Lipton'])).toEqual([
     'Lipton',
     '(',
     ')',
     '100',
   ]);
-  expect(await leftToRight(on(page, 'book-type'), ['Roses', '3'])).toEqual(['3', 'Roses']);
-  expect(await leftToRight(on(page, 'type-usage'), ['1', '4'])).toEqual(['4', '1']);
+  expect(await drawnOrder(on(page, 'book-type'), ['Roses', '3'])).toEqual(['3', 'Roses']);
+  expect(await drawnOrder(on(page, 'type-usage'), ['1', '4'])).toEqual(['4', '1']);
 
   await tap(page, 'type-menu', 'delete');
-  expect(await leftToRight(page.getByRole('dialog'), ['حذف', 'Roses', '3'])).toEqual([
+  expect(await drawnOrder(page.getByRole('dialog'), ['حذف', 'Roses', '3'])).toEqual([
     '3',
     'Roses',
     'حذف',
   ]);
   await tap(page, 'dismiss', 'tab-brew');
   await fill(page, { water: 1 });
-  expect(await leftToRight(page.getByRole('alert'), ['50 ', '5000'])).toEqual(['5000', '50 ']);
+  expect(await drawnOrder(page.getByRole('alert'), ['50 ', '5000'])).toEqual(['5000', '50 ']);
+
+  await fill(page, { water: 1000 });
+  await tap(page, 'start-brew', 'finish', 'chip-heavy');
+  expect(await drawnOrder(on(page, 'preview-teaGPerL'), ['10', '9.5'])).toEqual(['9.5', '10']);
 });
 
 test('search forgives spelling, and the same key stops a duplicate brand', async ({ page }) => {

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { withoutDirectionMarks } from '@tea/core/input/cleanText';
 import { expectWords, fill, on, onboard, tap } from './support/app';
 import { checkScreen } from './support/checkScreen';
+import { drawnOrder } from './support/drawnOrder';
 import { startServer } from './support/server';
 import { enterMailedCode, signIn } from './support/signIn';
 import { test as base, expect } from './support/test';
@@ -68,6 +69,8 @@ test('acceptance 10: only a place that consented has Call and Instagram', async 
   await row(page, SHOP).click();
   await expectWords(on(page, 'place-facts')).toContain('من 9 إلى 5');
   await expectWords(on(page, 'call')).toContain('+97140000000');
+  expect(await drawnOrder(on(page, 'call'), ['971', '+'])).toEqual(['+', '971']);
+  expect(await drawnOrder(on(page, 'instagram'), ['sample', '@'])).toEqual(['@', 'sample']);
   const opened: string[] = [];
   await page.exposeFunction('recordOpen', (url: string) => opened.push(url));
   await page.evaluate('window.open = window.recordOpen; null');
