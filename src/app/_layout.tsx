@@ -5,12 +5,20 @@ import { Provider } from 'react-redux';
 import { DEFAULT_VOICE } from '@tea/core/text/voice';
 import { AlertWatcher } from '@/components/alerts/AlertWatcher';
 import { AppFrame } from '@/components/shell/AppFrame';
+import { laterChunk, timerChunk } from '@/components/shell/chunks';
 import { LaunchFault } from '@/components/shell/LaunchFault';
 import { NoticeToast } from '@/components/shell/NoticeToast';
 import { SteepWatcher } from '@/components/timer/SteepWatcher';
 import { useAppFonts } from '@/components/ui/useAppFonts';
 import { useLaunch } from '@/hooks/useLaunch';
 import { databaseFile } from '@/redux/services/database/databaseFile';
+import { keepForOffline } from '@/redux/services/keepForOffline';
+
+const PREPARE_AFTER_MS = 300;
+
+/** Work that must not slow the first screen. What fails here is tried again when it is needed. */
+const prepareTheRest = () =>
+  Promise.allSettled([timerChunk.load(), laterChunk.load(), keepForOffline()]);
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -19,7 +27,10 @@ export default function RootLayout() {
   const ready = useAppFonts() && outcome !== undefined;
 
   useEffect(() => {
-    if (ready) SplashScreen.hide();
+    if (!ready) return;
+    SplashScreen.hide();
+    const timer = setTimeout(prepareTheRest, PREPARE_AFTER_MS);
+    return () => clearTimeout(timer);
   }, [ready]);
 
   if (!ready) return null;

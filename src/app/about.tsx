@@ -1,1 +1,3 @@
-export { AboutScreen as default } from '@/components/settings/AboutScreen';
+import { laterChunk } from '@/components/shell/chunks';
+
+export default laterChunk.screen('AboutScreen');

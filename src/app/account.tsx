@@ -1,1 +1,3 @@
-export { AccountScreen as default } from '@/components/account/AccountScreen';
+import { laterChunk } from '@/components/shell/chunks';
+
+export default laterChunk.screen('AccountScreen');

@@ -1,1 +1,3 @@
-export { AppIconScreen as default } from '@/components/settings/AppIconScreen';
+import { laterChunk } from '@/components/shell/chunks';
+
+export default laterChunk.screen('AppIconScreen');

@@ -1,1 +1,3 @@
-export { BackupScreen as default } from '@/components/backup/BackupScreen';
+import { laterChunk } from '@/components/shell/chunks';
+
+export default laterChunk.screen('BackupScreen');

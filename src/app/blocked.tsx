@@ -1,1 +1,3 @@
-export { BlockedScreen as default } from '@/components/community/BlockedScreen';
+import { laterChunk } from '@/components/shell/chunks';
+
+export default laterChunk.screen('BlockedScreen');

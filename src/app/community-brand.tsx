@@ -1,1 +1,3 @@
-export { BrandScreen as default } from '@/components/community/BrandScreen';
+import { laterChunk } from '@/components/shell/chunks';
+
+export default laterChunk.screen('BrandScreen');

@@ -1,1 +1,3 @@
-export { TypeScreen as default } from '@/components/community/TypeScreen';
+import { laterChunk } from '@/components/shell/chunks';
+
+export default laterChunk.screen('TypeScreen');

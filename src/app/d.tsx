@@ -1,1 +1,3 @@
-export { LinkScreen as default } from '@/components/share/LinkScreen';
+import { laterChunk } from '@/components/shell/chunks';
+
+export default laterChunk.screen('LinkScreen');

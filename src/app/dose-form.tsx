@@ -1,1 +1,3 @@
-export { DoseFormScreen as default } from '@/components/dose/DoseFormScreen';
+import { laterChunk } from '@/components/shell/chunks';
+
+export default laterChunk.screen('DoseFormScreen');

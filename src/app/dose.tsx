@@ -1,1 +1,3 @@
-export { DoseScreen as default } from '@/components/dose/DoseScreen';
+import { laterChunk } from '@/components/shell/chunks';
+
+export default laterChunk.screen('DoseScreen');

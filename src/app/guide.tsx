@@ -1,1 +1,3 @@
-export { GuideScreen as default } from '@/components/guide/GuideScreen';
+import { laterChunk } from '@/components/shell/chunks';
+
+export default laterChunk.screen('GuideScreen');

@@ -1,1 +1,3 @@
-export { LogScreen as default } from '@/components/log/LogScreen';
+import { laterChunk } from '@/components/shell/chunks';
+
+export default laterChunk.screen('LogScreen');

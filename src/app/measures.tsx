@@ -1,1 +1,3 @@
-export { MeasuresScreen as default } from '@/components/settings/MeasuresScreen';
+import { laterChunk } from '@/components/shell/chunks';
+
+export default laterChunk.screen('MeasuresScreen');

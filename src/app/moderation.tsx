@@ -1,1 +1,3 @@
-export { ModerationScreen as default } from '@/components/moderation/ModerationScreen';
+import { laterChunk } from '@/components/shell/chunks';
+
+export default laterChunk.screen('ModerationScreen');

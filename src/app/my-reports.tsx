@@ -1,1 +1,3 @@
-export { MyReportsScreen as default } from '@/components/community/MyReportsScreen';
+import { laterChunk } from '@/components/shell/chunks';
+
+export default laterChunk.screen('MyReportsScreen');

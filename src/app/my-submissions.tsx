@@ -1,1 +1,3 @@
-export { MySubmissionsScreen as default } from '@/components/community/MySubmissionsScreen';
+import { laterChunk } from '@/components/shell/chunks';
+
+export default laterChunk.screen('MySubmissionsScreen');

@@ -1,1 +1,3 @@
-export { PaywallScreen as default } from '@/components/premium/PaywallScreen';
+import { laterChunk } from '@/components/shell/chunks';
+
+export default laterChunk.screen('PaywallScreen');

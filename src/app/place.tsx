@@ -1,1 +1,3 @@
-export { PlaceScreen as default } from '@/components/shops/PlaceScreen';
+import { laterChunk } from '@/components/shell/chunks';
+
+export default laterChunk.screen('PlaceScreen');

@@ -1,1 +1,3 @@
-export { RateScreen as default } from '@/components/rate/RateScreen';
+import { laterChunk } from '@/components/shell/chunks';
+
+export default laterChunk.screen('RateScreen');

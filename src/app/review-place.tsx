@@ -1,1 +1,3 @@
-export { ReviewPlaceScreen as default } from '@/components/shops/form/ReviewPlaceScreen';
+import { laterChunk } from '@/components/shell/chunks';
+
+export default laterChunk.screen('ReviewPlaceScreen');

@@ -1,1 +1,3 @@
-export { ShareScreen as default } from '@/components/share/ShareScreen';
+import { laterChunk } from '@/components/shell/chunks';
+
+export default laterChunk.screen('ShareScreen');

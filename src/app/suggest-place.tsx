@@ -1,1 +1,3 @@
-export { SuggestPlaceScreen as default } from '@/components/shops/form/SuggestPlaceScreen';
+import { laterChunk } from '@/components/shell/chunks';
+
+export default laterChunk.screen('SuggestPlaceScreen');

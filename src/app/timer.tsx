@@ -1,1 +1,3 @@
-export { TimerScreen as default } from '@/components/timer/TimerScreen';
+import { timerChunk } from '@/components/shell/chunks';
+
+export default timerChunk.screen('TimerScreen');

@@ -1,1 +1,3 @@
-export { VesselsScreen as default } from '@/components/settings/VesselsScreen';
+import { laterChunk } from '@/components/shell/chunks';
+
+export default laterChunk.screen('VesselsScreen');

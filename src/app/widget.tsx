@@ -1,1 +1,3 @@
-export { WidgetLinkScreen as default } from '@/components/widgets/WidgetLinkScreen';
+import { laterChunk } from '@/components/shell/chunks';
+
+export default laterChunk.screen('WidgetLinkScreen');

@@ -7,12 +7,9 @@ import { launch } from '@/redux/launch';
 import { createServices } from '@/redux/services/createServices';
 import { databaseFile } from '@/redux/services/database/databaseFile';
 import { DatabaseUnavailable, type DatabaseFault } from '@/redux/services/database/types';
-import { keepForOffline } from '@/redux/services/keepForOffline';
 import { storage } from '@/redux/services/storage';
 import { readSettings } from '@/redux/settingsSlice';
 import type { AppStore } from '@/redux/store';
-
-const KEEP_AFTER_MS = 300;
 
 type Outcome = { store: AppStore } | { fault: DatabaseFault; voice: Voice };
 
@@ -44,13 +41,6 @@ export function useLaunch() {
   useEffect(() => {
     if (!keptForPage.outcome) void launchAndKeep().then(setOutcome);
   }, []);
-
-  useEffect(() => {
-    if (!outcome) return;
-    // Later, so that storing every file does not slow the first screen.
-    const timer = setTimeout(() => keepForOffline().catch(console.warn), KEEP_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [outcome]);
 
   // Android can unmount the app and keep its process, where old listeners would go on running.
   useEffect(() => {

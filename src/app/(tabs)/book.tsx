@@ -1,1 +1,3 @@
-export { BookScreen as default } from '@/components/book/BookScreen';
+import { laterChunk } from '@/components/shell/chunks';
+
+export default laterChunk.screen('BookScreen');

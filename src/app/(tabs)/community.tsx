@@ -1,1 +1,3 @@
-export { CommunityScreen as default } from '@/components/community/CommunityScreen';
+import { laterChunk } from '@/components/shell/chunks';
+
+export default laterChunk.screen('CommunityScreen');

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/components/settings/SettingsScreen';
+import { laterChunk } from '@/components/shell/chunks';
+
+export default laterChunk.screen('SettingsScreen');

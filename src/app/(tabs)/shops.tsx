@@ -1,1 +1,3 @@
-export { ShopsScreen as default } from '@/components/shops/ShopsScreen';
+import { laterChunk } from '@/components/shell/chunks';
+
+export default laterChunk.screen('ShopsScreen');

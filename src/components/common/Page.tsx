@@ -51,7 +51,7 @@ export function Page({
         {!tab && onBack && (
           <IconButton icon={ArrowRight} label={t(commonText.back)} testID="back" onPress={onBack} />
         )}
-        <Text variant="title" role="heading" aria-level={1} style={styles.fill}>
+        <Text variant="title" role="heading" aria-level={1} testID="page-title" style={styles.fill}>
           {title}
         </Text>
         {actions}
