@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 
+import { addCompileHints } from './support/addCompileHints';
 import { addLoadHints } from './support/addLoadHints';
 import { expo } from './support/expo';
 import { filesUnder } from './support/filesUnder';
@@ -42,6 +43,7 @@ if (!isFresh) {
   console.log('Building the web app. The first build takes a minute or two…');
   expo(['export', '--platform', 'web', '--output-dir', STAGING]);
   addLoadHints(STAGING);
+  addCompileHints(STAGING);
   await writeServiceWorker(STAGING);
   await precompress(STAGING);
   rmSync(OUTPUT, { recursive: true, force: true });
