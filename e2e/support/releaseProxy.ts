@@ -3,6 +3,9 @@ import { createServer } from 'node:http';
 
 const SCRIPT_HASH = /-(?=[0-9a-f]{32}\.js)/g;
 
+const asNextRelease = (source: string) =>
+  source.replace(SCRIPT_HASH, '-next').replaceAll('revision:"', 'revision:"next');
+
 /** Stands before the server. After `release()` every script has a new name, and the old ones are gone. */
 export async function startReleaseProxy(serverUrl: string) {
   let released = false;
@@ -12,9 +15,7 @@ export async function startReleaseProxy(serverUrl: string) {
     const type = reply.headers.get('content-type');
     const body = Buffer.from(await reply.arrayBuffer());
     response.writeHead(reply.status, { 'content-type': type, 'cache-control': 'no-store' });
-    response.end(
-      released && /html|javascript/.test(type) ? String(body).replace(SCRIPT_HASH, '-next') : body,
-    );
+    response.end(released && /html|javascript/.test(type) ? asNextRelease(String(body)) : body);
   }).listen(0, '127.0.0.1');
   await once(proxy, 'listening');
 
