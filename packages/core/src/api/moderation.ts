@@ -36,7 +36,6 @@ const blockedUser = z.object({
 });
 
 export type Submitted = z.infer<typeof tea | typeof place | typeof displayName>;
-export type OwnReport = z.infer<typeof ownReport>;
 export type BlockedUser = z.infer<typeof blockedUser>;
 
 const queueOf = (what: string) =>

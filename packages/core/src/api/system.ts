@@ -14,8 +14,6 @@ const config = z.object({
   contactEmail: z.string().nullable(),
 });
 
-export type ServerConfig = z.infer<typeof config>;
-
 export const systemRoutes = {
   'GET /health': {
     summary: 'Answers 200 while the server can reach its database',
