@@ -25,7 +25,13 @@ const project = (platform, otherPlatform) => ({
   setupFilesAfterEnv: readdirSync(TESTING)
     .filter((name) => name.startsWith('setup'))
     .map((name) => `${TESTING}/${name}`),
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: {
+    // As in a build, components go through the React Compiler.
+    '\\.m?[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+  },
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',

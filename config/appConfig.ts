@@ -22,6 +22,7 @@ export const appConfig = (settings: BuildSettings): ExpoConfig => ({
   android: androidConfig(settings),
   web: { output: 'single', lang: 'ar', favicon: iconFile('favicon') },
   plugins: plugins(settings),
+  experiments: { reactCompiler: true },
   extra: {
     hasAndroidMapsKey: settings.androidMapsKey !== undefined,
     metaAppId: settings.metaAppId,

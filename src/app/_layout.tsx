@@ -5,8 +5,8 @@ import { Provider } from 'react-redux';
 import { DEFAULT_VOICE } from '@tea/core/text/voice';
 import { AlertWatcher } from '@/components/alerts/AlertWatcher';
 import { AppFrame } from '@/components/shell/AppFrame';
-import { laterChunk, timerChunk } from '@/components/shell/chunks';
 import { LaunchFault } from '@/components/shell/LaunchFault';
+import { stackProps } from '@/components/shell/navigatorProps';
 import { NoticeToast } from '@/components/shell/NoticeToast';
 import { SteepWatcher } from '@/components/timer/SteepWatcher';
 import { useAppFonts } from '@/components/ui/useAppFonts';
@@ -14,11 +14,8 @@ import { useLaunch } from '@/hooks/useLaunch';
 import { databaseFile } from '@/redux/services/database/databaseFile';
 import { keepForOffline } from '@/redux/services/keepForOffline';
 
-const PREPARE_AFTER_MS = 300;
-
-/** Work that must not slow the first screen. What fails here is tried again when it is needed. */
-const prepareTheRest = () =>
-  Promise.allSettled([timerChunk.load(), laterChunk.load(), keepForOffline()]);
+/** Storing the app must not slow the first screen. If it fails, the next launch tries again. */
+const STORE_AFTER_MS = 300;
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -29,7 +26,7 @@ export default function RootLayout() {
   useEffect(() => {
     if (!ready) return;
     SplashScreen.hide();
-    const timer = setTimeout(prepareTheRest, PREPARE_AFTER_MS);
+    const timer = setTimeout(() => keepForOffline().catch(() => undefined), STORE_AFTER_MS);
     return () => clearTimeout(timer);
   }, [ready]);
 
@@ -38,7 +35,7 @@ export default function RootLayout() {
     <AppFrame>
       {'store' in outcome ? (
         <Provider store={outcome.store}>
-          <Stack screenOptions={{ headerShown: false }} />
+          <Stack {...stackProps} />
           <SteepWatcher />
           <AlertWatcher />
           <NoticeToast />

@@ -1,3 +1,1 @@
-import { laterChunk } from '@/components/shell/chunks';
-
-export default laterChunk.screen('GuideScreen');
+export { GuideScreen as default } from '@/components/guide/GuideScreen';

@@ -1,3 +1,1 @@
-import { laterChunk } from '@/components/shell/chunks';
-
-export default laterChunk.screen('RateScreen');
+export { RateScreen as default } from '@/components/rate/RateScreen';

@@ -1,3 +1,1 @@
-import { timerChunk } from '@/components/shell/chunks';
-
-export default timerChunk.screen('TimerScreen');
+export { TimerScreen as default } from '@/components/timer/TimerScreen';

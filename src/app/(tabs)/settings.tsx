@@ -1,3 +1,3 @@
-import { laterChunk } from '@/components/shell/chunks';
+import { laterScreen } from '@/components/shell/laterScreen';
 
-export default laterChunk.screen('SettingsScreen');
+export default laterScreen('SettingsScreen');

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useRef } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 
 import type { DoseDraft } from '@tea/core/book/addDose';
 import { findType } from '@tea/core/book/book';
@@ -31,15 +31,15 @@ export function DoseFormScreen() {
   const dispatch = useAppDispatch();
   const target = useLocalSearchParams<DoseTarget>();
   const form = useDoseForm(target);
-  const { control, formState } = form;
+  const { control } = form;
+  const { isDirty, isSubmitting } = useFormState({ control });
   const saved = useRef(false);
 
   const book = useAppSelector(selectBook);
   const premium = useAppSelector(selectIsPremium);
   const isNew = target.doseId === undefined;
   const knownType = findType(book, ...useWatch({ control, name: ['brandName', 'typeName'] }));
-  const limit =
-    isNew && !premium && !formState.isSubmitting ? limitInTheWay(book, knownType?.id) : null;
+  const limit = isNew && !premium && !isSubmitting ? limitInTheWay(book, knownType?.id) : null;
   const community = useSubmitOption(isNew && !knownType);
 
   async function save(draft: DoseDraft) {
@@ -66,7 +66,7 @@ export function DoseFormScreen() {
         <Button
           label={t(commonText.save)}
           testID="save-dose"
-          busy={formState.isSubmitting}
+          busy={isSubmitting}
           onPress={() => form.handleSubmit(save)()}
         />
       }
@@ -105,7 +105,7 @@ export function DoseFormScreen() {
         testID="note-input"
       />
       {community.option}
-      <LeaveGuard dirty={formState.isDirty} isSaved={() => saved.current} />
+      <LeaveGuard dirty={isDirty} isSaved={() => saved.current} />
     </Page>
   );
 }

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
 
 import { typedRecipeOf } from '@tea/core/book/doseForm';
 import { STARTERS, type StarterId } from '@tea/core/dosing/starters';
@@ -16,7 +17,8 @@ export function Starters({ form }: { form: DoseForm }) {
   const t = useText();
   const [chosen, setChosen] = useState<StarterId>();
   const start = STARTERS[chosen ?? 'gulfRed'];
-  const asEdit = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
+  const { isSubmitted } = useFormState({ control: form.control });
+  const asEdit = { shouldDirty: true, shouldValidate: isSubmitted };
   const fill = (recipe: Recipe & Milk) =>
     form.setValue('recipe', typedRecipeOf(recipe, t.number), asEdit);
 

@@ -1,11 +1,11 @@
 import { DarkTheme, DefaultTheme, LocaleProvider, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, useColorScheme, View } from 'react-native';
 
 import { palettes } from '../ui/palette';
 import { rightToLeft } from '../ui/rightToLeft';
-import { COLUMN_WIDTH, makeStyles, useScheme } from '../ui/theme';
+import { COLUMN_WIDTH } from '../ui/theme';
 
 const NAVIGATION_THEMES = {
   light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palettes.light.ground } },
@@ -14,12 +14,15 @@ const NAVIGATION_THEMES = {
 
 /** A right-to-left column, centred in a wide window. */
 export function AppFrame({ children }: { children: ReactNode }) {
-  const styles = useStyles();
+  const theme = NAVIGATION_THEMES[useColorScheme() === 'dark' ? 'dark' : 'light'];
   return (
     <LocaleProvider direction="rtl">
-      <ThemeProvider value={NAVIGATION_THEMES[useScheme()]}>
+      <ThemeProvider value={theme}>
         <StatusBar style="auto" />
-        <View {...rightToLeft} style={styles.window}>
+        <View
+          {...rightToLeft}
+          style={[styles.window, { backgroundColor: theme.colors.background }]}
+        >
           <View style={styles.column}>{children}</View>
         </View>
       </ThemeProvider>
@@ -27,7 +30,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
   );
 }
 
-const useStyles = makeStyles((colors) => ({
-  window: { flex: 1, alignItems: 'center', backgroundColor: colors.ground },
+const styles = StyleSheet.create({
+  window: { flex: 1, alignItems: 'center' },
   column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH },
-}));
+});

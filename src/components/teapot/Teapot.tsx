@@ -1,64 +1,45 @@
+import { useDeferredValue } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
-import { BRASS_SHEEN } from '@tea/core/art/brass';
-import { glassBack, glassFront } from '@tea/core/art/glass';
-import { servedDrink } from '@tea/core/art/infusionAt';
-import { levelFor } from '@tea/core/art/potShape';
-import { GARNISH, niche, tray } from '@tea/core/art/setting';
-import { SCENE, SPOUT_MOUTH } from '@tea/core/art/teaSet';
+import { SCENE } from '@tea/core/art/teaSet';
 import type { Steep } from '@tea/core/steep/steep';
 import { timerText } from '@tea/core/text/messages/timer';
+import { lazyChunk } from '@/hooks/lazyChunk';
 import { useText } from '@/hooks/useText';
-import { COLUMN_WIDTH, space, useScheme } from '../ui/theme';
-import { Brewing } from './Brewing';
-import { Flourish } from './Flourish';
-import { Istikana } from './Istikana';
-import { Layer } from './Layer';
-import { Lid } from './Lid';
-import { MotionContext } from './motion';
-import { Ripples } from './Ripples';
-import { Steam } from './Steam';
+import { TeaSetDrawing } from '../art/TeaSetDrawing';
+import { COLUMN_WIDTH, space } from '../ui/theme';
 
 const ASPECT = SCENE.width / SCENE.height;
+const MIN_HEIGHT = 170;
 
-const scenery = (...parts: string[]) => ({ box: SCENE, markup: BRASS_SHEEN + parts.join('') });
+// The scene alone needs Reanimated, which would add a third to what a launch loads.
+const useScene = lazyChunk(() => import('./TeapotScene'));
 
-/** A stack of drawings that are each made once. Only their opacity and transform ever change. */
+/** The teapot's place on Timer. The countdown never waits for the drawing. */
 export function Teapot({ steep }: { steep: Steep }) {
   const t = useText();
-  const scheme = useScheme();
   const widest = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * space.sm;
-  const isReduced = useReducedMotion();
-  const playState = steep.phase === 'paused' ? 'paused' : 'running';
-  const level = levelFor(steep.pot.waterMl);
-  const ready = steep.phase === 'done';
+  const scene = useDeferredValue(useScene().chunk ?? null, null);
   return (
     <View style={[styles.room, { maxHeight: widest / ASPECT }]}>
-      <View
-        accessible
-        role="img"
-        aria-label={t(timerText.teapot)}
-        testID="teapot"
-        style={styles.stage}
-      >
-        <MotionContext value={isReduced ? 'reduced' : playState}>
-          <Layer art={scenery(niche(scheme), tray(scheme), glassBack(scheme))} />
-          <Brewing steep={steep} level={level} />
-          <Ripples level={level} />
-          <Layer art={scenery(glassFront(scheme), GARNISH)} />
-          <Lid ready={ready} />
-          <Steam from={SPOUT_MOUTH} />
-          <Istikana drink={ready ? servedDrink(steep) : undefined} />
-          {ready && !isReduced && <Flourish />}
-        </MotionContext>
-      </View>
+      {scene === 'failed' && <TeaSetDrawing size={MIN_HEIGHT} />}
+      {scene && scene !== 'failed' && (
+        <View
+          accessible
+          role="img"
+          aria-label={t(timerText.teapot)}
+          testID="teapot"
+          style={styles.stage}
+        >
+          <scene.TeapotScene steep={steep} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  room: { flexGrow: 1, minHeight: 170, alignItems: 'center' },
+  room: { flexGrow: 1, minHeight: MIN_HEIGHT, alignItems: 'center' },
   stage: {
     position: 'absolute',
     height: '100%',

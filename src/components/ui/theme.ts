@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { useTheme } from 'expo-router';
+import { StyleSheet } from 'react-native';
 
 import { palettes, type Palette } from './palette';
 
@@ -10,7 +11,8 @@ export const TARGET = 48;
 export const LARGE_TARGET = 64;
 export const COLUMN_WIDTH = 520;
 
-export const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light');
+// From the frame's context: useColorScheme would add a system listener for every text and icon.
+export const useScheme = () => (useTheme().dark ? 'dark' : 'light');
 
 export const useColors = () => palettes[useScheme()];
 

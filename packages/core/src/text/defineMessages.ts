@@ -30,9 +30,8 @@ export function defineMessages<const Entries extends Record<string, Entry>>(
 ): Messages<Entries> {
   for (const language of LANGUAGES) {
     for (const address of ADDRESSES) {
-      i18n.store({
-        [localeOf(language, address)]: { [area]: wordingsFor(entries, language, address) },
-      });
+      const catalogue = (i18n.translations[localeOf(language, address)] ??= {});
+      catalogue[area] = wordingsFor(entries, language, address);
     }
   }
   const messages = Object.entries<Entry>(entries).map(([name, entry]) => [

@@ -1,4 +1,4 @@
-import { Controller, useController, useFormContext } from 'react-hook-form';
+import { Controller, useController, useFormContext, useWatch } from 'react-hook-form';
 
 import { isTemporary, PLACE_CATEGORIES, type PlaceCategory } from '@tea/core/places/categories';
 import { commonText } from '@tea/core/text/messages/common';
@@ -17,10 +17,10 @@ type Basics = Record<'name' | (typeof DATES)[number], string> & { category?: Pla
 /** Name, category and dates: the start of both the Suggest form and the moderator's. */
 export function BasicFields() {
   const t = useText();
-  const { control, getValues, setValue } = useFormContext<Basics>();
+  const { control, setValue } = useFormContext<Basics>();
   const { field: category, fieldState } = useController({ control, name: 'category' });
-  const hasDates =
-    (category.value && isTemporary(category.value)) || getValues(DATES).some(Boolean);
+  const dates = useWatch({ control, name: DATES });
+  const hasDates = (category.value && isTemporary(category.value)) || dates.some(Boolean);
 
   function changeCategory(chosen: PlaceCategory) {
     if (!isTemporary(chosen)) for (const name of DATES) setValue(name, '');

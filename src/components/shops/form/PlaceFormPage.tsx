@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
-import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
 import type { Message } from '@tea/core/text/message';
 import { placeErrorText } from '@tea/core/text/messages/placeErrors';
@@ -37,7 +37,7 @@ export function PlaceFormPage<Typed extends FieldValues, Checked>({
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { asMember, signInPrompt } = useSignInPrompt();
-  const { isDirty, isSubmitting, errors } = form.formState;
+  const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
   const sent = useRef(false);
   // A field's own error may be out of view, so the footer says that there is one.
   const failure = Object.keys(errors).length > 0 && { code: errors.root?.message ?? 'invalid' };

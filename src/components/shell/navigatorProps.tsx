@@ -1,0 +1,3 @@
+export const tabsProps = { screenOptions: { headerShown: false } };
+
+export const stackProps = tabsProps;
