@@ -23,8 +23,24 @@ function followSeconds(steep: Steep, onSecond: () => void) {
   };
 }
 
+const readers = new Set<() => void>();
+let stopFollowing: (() => void) | undefined;
+
+/** There is one steep, so one timer serves the digits, the pot and the cues, in the same frame. */
+function addReader(steep: Steep, reader: () => void) {
+  readers.add(reader);
+  stopFollowing?.();
+  stopFollowing = followSeconds(steep, () => readers.forEach((each) => each()));
+  return () => {
+    readers.delete(reader);
+    if (readers.size > 0) return;
+    stopFollowing?.();
+    stopFollowing = undefined;
+  };
+}
+
 function useReading(steep: Steep, read: (now: number) => number) {
-  const subscribe = useCallback((onSecond: () => void) => followSeconds(steep, onSecond), [steep]);
+  const subscribe = useCallback((reader: () => void) => addReader(steep, reader), [steep]);
   return useSyncExternalStore(subscribe, () => read(Date.now()));
 }
 

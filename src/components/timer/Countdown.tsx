@@ -16,6 +16,7 @@ function sayOutlook(t: Translator, steep: Steep) {
 }
 
 export function Countdown({ steep }: { steep: Steep }) {
+  'use no memo'; // The finishing time follows the time zone, which is no prop or state.
   const t = useText();
   const secondsLeft = useSecondsLeft(steep);
   const { width, height } = useWindowDimensions();
