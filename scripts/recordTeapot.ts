@@ -38,6 +38,9 @@ async function film(page: Page) {
   await setClock(page, 0);
   await openTimer(page, { brand: 'چاي البيت', type: 'حمر', 'steep-minutes': STEEP_SEC / 60 });
   const start = await page.evaluate(() => Date.now());
+  // From a held date with running timers, to a clock that moves only when told.
+  await page.clock.pauseAt(start);
+  await page.clock.setSystemTime(start);
   const frames = [];
   for (let frame = 0; frame <= STEEP_FRAMES + FLOURISH_FRAMES; frame += 1) {
     await page.clock.pauseAt(start + secondAt(frame) * 1000);
