@@ -2,15 +2,17 @@ import { useState } from 'react';
 
 import { readAmount } from '@tea/core/input/readAmount';
 import { clamp, RANGES } from '@tea/core/model/ranges';
+import { useSetting } from './useSetting';
 import { useText } from './useText';
 
 export const WATER_STEP_ML = 50;
 
 const readWater = (text: string) => readAmount(text, 'ml', RANGES.waterMl);
 
-/** A water amount as it is typed. `ml` is undefined while the text is not a usable amount. */
-export function useWaterField(initialMl: number, onUsable?: (ml: number) => void) {
+/** The water as it is typed, kept for next time. `ml` is undefined while the text is not usable. */
+export function useWaterField() {
   const t = useText();
+  const [initialMl, remember] = useSetting('waterMl');
   const [{ lastMl, typed }, setEntry] = useState<{ lastMl: number; typed?: string }>({
     lastMl: initialMl,
   });
@@ -19,7 +21,7 @@ export function useWaterField(initialMl: number, onUsable?: (ml: number) => void
 
   function choose(ml: number) {
     setEntry({ lastMl: ml });
-    onUsable?.(ml);
+    void remember(ml);
   }
 
   return {
@@ -31,7 +33,7 @@ export function useWaterField(initialMl: number, onUsable?: (ml: number) => void
     type(next: string) {
       const nextReading = readWater(next);
       setEntry({ lastMl: nextReading.ok ? nextReading.value : lastMl, typed: next });
-      if (nextReading.ok) onUsable?.(nextReading.value);
+      if (nextReading.ok) void remember(nextReading.value);
     },
   };
 }

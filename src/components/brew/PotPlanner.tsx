@@ -36,7 +36,7 @@ function useForGuests() {
 
 export function PotPlanner({ tea }: { tea: Tea }) {
   const t = useText();
-  const water = useWaterField(...useSetting('waterMl'));
+  const water = useWaterField();
   const [guided, setGuided] = useSetting('guided');
   const [forGuests, setForGuests] = useForGuests();
   const pot = water.ml === undefined ? undefined : potOf(tea, water.ml, forGuests);

@@ -11,7 +11,6 @@ import { brewText } from '@tea/core/text/messages/brew';
 import { linkText } from '@tea/core/text/messages/link';
 import { openPaywall } from '@/hooks/navigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
-import { useSetting } from '@/hooks/useSetting';
 import { useText } from '@/hooks/useText';
 import { useWaterField } from '@/hooks/useWaterField';
 import { selectBook } from '@/redux/bookSlice';
@@ -27,7 +26,7 @@ import { Text } from '../ui/Text';
 export function LinkPreview({ recipe }: { recipe: NamedRecipe }) {
   const t = useText();
   const dispatch = useAppDispatch();
-  const water = useWaterField(...useSetting('waterMl'));
+  const water = useWaterField();
   const saved = findSameDose(useAppSelector(selectBook), recipe);
   const [saving, setSaving] = useState(false);
 

@@ -16,6 +16,7 @@ import { placeOf } from './placeOf';
 import { Plumes } from './Plumes';
 import { Tint } from './Tint';
 
+const STEP_SEC = 2;
 const MILK = '#FFF6E3';
 const WHOLE_STAGE = placeOf(SCENE);
 
@@ -25,22 +26,24 @@ const coarse = (strength: number) => Math.round(strength * 8) / 8;
 /** Always darker than the tea round it. */
 const plumeColor = (strength: number) => teaColor(0.55 + 0.7 * coarse(strength));
 
-function useIsNextSecond(second: number) {
-  const [last, setLast] = useState({ second, isNext: true });
-  if (last.second !== second) setLast({ second, isNext: second === last.second + 1 });
-  return last.isNext;
+/** The second to draw. It follows the clock in steps, and a jump of the clock at once. */
+function useStep(second: number) {
+  const [step, setStep] = useState({ second, jumped: false });
+  const passed = second - step.second;
+  if (passed < 0 || passed >= STEP_SEC) setStep({ second, jumped: passed !== STEP_SEC });
+  return step;
 }
 
-/** All in the pot that follows the clock. It renders once a second. */
+/** All in the pot that follows the clock. */
 export function Brewing({ steep, level }: { steep: Steep; level: number }) {
   const motion = use(MotionContext);
-  const steepedSec = steep.totalSec - useSecondsLeft(steep);
-  const glides = useIsNextSecond(steepedSec) && motion === 'running';
+  const { second: steepedSec, jumped } = useStep(steep.totalSec - useSecondsLeft(steep));
+  const glides = !jumped && motion === 'running';
   const { strength, milk } = infusionAt(steep.pot, steepedSec);
   const soakedSec = motion === 'reduced' ? UNFURLED_SEC : Math.min(steepedSec, UNFURLED_SEC);
   const seeping = ramp(steepedSec, 6, 14) * ramp(strength, 1, 0.7);
   return (
-    <GlideContext value={glides ? 1000 : 0}>
+    <GlideContext value={glides ? STEP_SEC * 1000 : 0}>
       <Tint strength={strength} level={level} />
       <Glide style={{ ...WHOLE_STAGE, opacity: seeping }}>
         {seeping > 0 && milk < 1 && <Plumes color={plumeColor(strength)} level={level} />}

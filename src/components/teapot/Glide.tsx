@@ -4,7 +4,7 @@ import Animated from 'react-native-reanimated';
 
 import { GlideContext } from './motion';
 
-/** React sets an opacity or transform once a second, and Reanimated draws the frames between. */
+/** React sets an opacity or transform in steps, and Reanimated draws the frames between. */
 export function Glide({ style, children }: { style: ViewStyle; children: ReactNode }) {
   const glideMs = use(GlideContext);
   return (

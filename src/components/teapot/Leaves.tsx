@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { css } from 'react-native-reanimated';
 
 import { LEAF, LEAF_PLACES, restingY } from '@tea/core/art/leaves';
@@ -18,30 +17,36 @@ const SWAY = css.keyframes({
   '50%': { transform: [{ translateY: '-40%' }, { rotate: '16deg' }] },
 });
 
-const Leaf = memo(function Leaf({ lift }: { lift: number }) {
-  if (lift < AFLOAT_LIFT) return <Drawing art={LEAF} />;
-  return <Moving art={LEAF} keyframes={SWAY} easing="ease-in-out" periodMs={10_000 * lift} />;
-});
+type LeafProps = { place: (typeof LEAF_PLACES)[number]; tilt: number; level: number; sunk: number };
 
-type Props = { level: number; soakedSec: number };
+function Leaf({ place, tilt, level, sunk }: LeafProps) {
+  const { x, lift, turn, size } = place;
+  const y = restingY(place, level);
+  const transform = [
+    { translateY: percent((level - y) * (1 - sunk), LEAF.box.height) },
+    { rotate: `${turn * sunk + tilt * (1 - sunk)}deg` },
+    { scaleX: size * (0.7 + 0.3 * sunk) },
+    { scaleY: size * (0.4 + 0.6 * sunk) },
+  ];
+  return (
+    <Glide style={{ ...placeOf(LEAF.box, { x, y }), transform }}>
+      {lift < AFLOAT_LIFT ? (
+        <Drawing art={LEAF} />
+      ) : (
+        <Moving art={LEAF} keyframes={SWAY} easing="ease-in-out" periodMs={10_000 * lift} />
+      )}
+    </Glide>
+  );
+}
 
 /** Rolled leaves that float at first, then sink one after another, opening as they go. */
-export const Leaves = memo(function Leaves({ level, soakedSec }: Props) {
+export function Leaves({ level, soakedSec }: { level: number; soakedSec: number }) {
   return LEAF_PLACES.map((place, index, { length }) => {
-    const y = restingY(place, level);
     const order = (index * 4 + 1) % length;
     const sinksAt = ((UNFURLED_SEC - SINKING_SEC) * order) / length;
     const sunk = ramp(soakedSec, sinksAt, sinksAt + SINKING_SEC);
-    const transform = [
-      { translateY: percent((level - y) * (1 - sunk), LEAF.box.height) },
-      { rotate: `${place.turn * sunk + (1 - sunk) * 14 * Math.sin(index * 2)}deg` },
-      { scaleX: place.size * (0.7 + 0.3 * sunk) },
-      { scaleY: place.size * (0.4 + 0.6 * sunk) },
-    ];
     return (
-      <Glide key={index} style={{ ...placeOf(LEAF.box, { x: place.x, y }), transform }}>
-        <Leaf lift={place.lift} />
-      </Glide>
+      <Leaf key={index} place={place} tilt={14 * Math.sin(index * 2)} level={level} sunk={sunk} />
     );
   });
-});
+}

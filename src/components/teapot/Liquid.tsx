@@ -1,5 +1,3 @@
-import { memo } from 'react';
-
 import { liquid, water, type Drink } from '@tea/core/art/liquid';
 import { GLASS_BOX } from '@tea/core/art/potShape';
 import { Drawing } from '../art/Drawing';
@@ -9,16 +7,16 @@ import { placeOf } from './placeOf';
 
 type Props = { drink: Drink | 'water'; level: number };
 
-const Filling = memo(function Filling({ drink, level }: Props) {
+function Filling({ drink, level }: Props) {
   const scheme = useScheme();
   const markup = drink === 'water' ? water(level, scheme) : liquid(drink, level);
   return <Drawing art={{ box: GLASS_BOX, markup }} />;
-});
+}
 
-export const Liquid = memo(function Liquid({ opacity, ...props }: Props & { opacity: number }) {
+export function Liquid({ opacity, ...props }: Props & { opacity: number }) {
   return (
     <Glide style={{ ...placeOf(GLASS_BOX), opacity }}>
       <Filling {...props} />
     </Glide>
   );
-});
+}

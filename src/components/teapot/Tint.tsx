@@ -1,5 +1,4 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { tea } from '@tea/core/art/liquid';
@@ -24,7 +23,7 @@ const BELLY_BOX = box(-BELLY.rx, BELLY.y - BELLY.rx, 2 * BELLY.rx, 2 * BELLY.rx)
 const STRONG_TEA = teaColor(0.66);
 
 /** Strong tea is heavier than water, and lies round the leaves before it spreads. */
-const Settled = memo(function Settled({ level }: { level: number }) {
+function Settled({ level }: { level: number }) {
   const surface = ramp(level, BELLY.y - BELLY.ry, BELLY.y + BELLY.ry);
   return (
     <LinearGradient
@@ -33,7 +32,7 @@ const Settled = memo(function Settled({ level }: { level: number }) {
       style={styles.belly}
     />
   );
-});
+}
 
 export function Tint({ strength, level }: { strength: number; level: number }) {
   const fadingIn = SHADES.findIndex(({ to }) => strength <= to);

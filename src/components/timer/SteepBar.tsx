@@ -23,7 +23,6 @@ export function SteepBar() {
 function Bar({ steep }: { steep: Steep }) {
   const t = useText();
   const styles = useStyles();
-  const secondsLeft = useSecondsLeft(steep);
   const isOver = steep.phase === 'done';
   return (
     <Touchable
@@ -35,16 +34,23 @@ function Bar({ steep }: { steep: Steep }) {
       <Text variant="strong" color="teaInk" style={styles.state}>
         {t(timerText[steep.phase])}
       </Text>
-      {!isOver && (
-        <>
-          <Text aria-hidden variant="heading" color="teaInk" style={styles.time}>
-            {t.clock(secondsLeft)}
-          </Text>
-          <View style={[styles.progress, { end: `${(100 * secondsLeft) / steep.totalSec}%` }]} />
-        </>
-      )}
+      {!isOver && <TimeLeft steep={steep} />}
       <Icon glyph={ChevronLeft} color="teaInk" />
     </Touchable>
+  );
+}
+
+function TimeLeft({ steep }: { steep: Steep }) {
+  const t = useText();
+  const styles = useStyles();
+  const secondsLeft = useSecondsLeft(steep);
+  return (
+    <>
+      <Text aria-hidden variant="heading" color="teaInk" style={styles.time}>
+        {t.clock(secondsLeft)}
+      </Text>
+      <View style={[styles.progress, { end: `${(100 * secondsLeft) / steep.totalSec}%` }]} />
+    </>
   );
 }
 
