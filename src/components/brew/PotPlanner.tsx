@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { potOf, type Tea } from '@tea/core/dosing/pot';
 import { brewText } from '@tea/core/text/messages/brew';
@@ -40,6 +40,8 @@ export function PotPlanner({ tea }: { tea: Tea }) {
   const [guided, setGuided] = useSetting('guided');
   const [forGuests, setForGuests] = useForGuests();
   const pot = water.ml === undefined ? undefined : potOf(tea, water.ml, forGuests);
+  // The grams come first. The options, below the fold on a small phone, follow in the next frame.
+  const showsOptions = useDeferredValue(true, false);
 
   const start = guided ? (
     <Button
@@ -61,24 +63,26 @@ export function PotPlanner({ tea }: { tea: Tea }) {
         <TeaPickers tea={tea} />
         <Quantities recipe={tea.dose} waterMl={water.ml} />
         <WaterAmount water={water} />
-        <Card flush>
-          <CheckRow
-            icon={ListChecks}
-            title={t(brewText.guided)}
-            testID="guided"
-            checked={guided}
-            onChange={setGuided}
-          />
-          <CheckRow
-            icon={Users}
-            title={t(brewText.forGuests)}
-            detail={t(brewText.forGuestsHint)}
-            testID="brew-for-guests"
-            checked={forGuests}
-            onChange={setForGuests}
-          />
-          <LockScreenOption />
-        </Card>
+        {showsOptions && (
+          <Card flush>
+            <CheckRow
+              icon={ListChecks}
+              title={t(brewText.guided)}
+              testID="guided"
+              checked={guided}
+              onChange={setGuided}
+            />
+            <CheckRow
+              icon={Users}
+              title={t(brewText.forGuests)}
+              detail={t(brewText.forGuestsHint)}
+              testID="brew-for-guests"
+              checked={forGuests}
+              onChange={setForGuests}
+            />
+            <LockScreenOption />
+          </Card>
+        )}
       </Column>
     </Page>
   );
