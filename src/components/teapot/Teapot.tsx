@@ -39,7 +39,7 @@ export function Teapot({ steep }: { steep: Steep }) {
 }
 
 const styles = StyleSheet.create({
-  room: { flexGrow: 1, minHeight: MIN_HEIGHT, alignItems: 'center' },
+  room: { flexGrow: 1, minHeight: MIN_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   stage: {
     position: 'absolute',
     height: '100%',

@@ -1,0 +1,26 @@
+import { addTea, on, onboard, tap } from './support/app';
+import { expect, test } from './support/test';
+
+const LATER_CODE = /TeapotScene|screensBeyondBrewing/;
+
+test('a whole brew needs no code beyond the launch, and other screens load on a retry', async ({
+  page,
+}) => {
+  await onboard(page);
+  await addTea(page);
+  await page.route(LATER_CODE, (route) => route.abort());
+  await page.goto('/');
+
+  const refused = page.waitForEvent('requestfailed', (request) => LATER_CODE.test(request.url()));
+  await tap(page, 'start-brew');
+  await refused;
+  await expect(on(page, 'time-left')).toHaveText(/^4:/);
+  await tap(page, 'finish', 'chip-heavy', 'save-rating');
+  await expect(on(page, 'tea-grams')).toHaveText('9.5');
+
+  await tap(page, 'tab-book');
+  await expect(on(page, 'retry')).toBeVisible();
+  await page.unroute(LATER_CODE);
+  await tap(page, 'retry');
+  await expect(on(page, 'add-type')).toBeVisible();
+});
