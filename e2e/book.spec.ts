@@ -1,4 +1,4 @@
-import { addTea, fill, on, onboard, SAMPLE_TEA, tap } from './support/app';
+import { addTea, arriveAt, fill, on, onboard, SAMPLE_TEA, tap } from './support/app';
 import { expect, test } from './support/test';
 
 test.beforeEach(({ page }) => onboard(page));
@@ -25,6 +25,7 @@ test('acceptance 2: a fifth type opens the Paywall, saves nothing and keeps the 
   await expect(on(page, 'paywall')).toBeVisible();
   await tap(page, 'back');
   await expect(on(page, 'type-input')).toHaveValue('Fifth');
+  await arriveAt(page, '/dose-form');
 
   await page.goto('/book');
   await expect(on(page, 'type-usage')).toHaveText('4 من 4 أنواع');
@@ -63,6 +64,7 @@ test('brands, types and doses are edited and deleted', async ({ page }) => {
   await fill(page, { tea: '12,25', note: 'ويّا هيل' });
   await tap(page, 'save-dose');
   await expect(on(page, 'dose-recipe')).toContainText('12.25');
+  await arriveAt(page, '/dose');
   await page.reload();
   await expect(page.getByText('ويّا هيل')).toBeVisible();
 
@@ -96,6 +98,7 @@ test('a double tap on Save adds one dose', async ({ page }) => {
   await fill(page, SAMPLE_TEA);
   await on(page, 'save-dose').evaluate((button: HTMLElement) => [button.click(), button.click()]);
   await tap(page, 'tab-book');
+  await arriveAt(page, '/book');
   await page.reload();
   await expect(on(page, 'book-dose')).toHaveCount(1);
 });

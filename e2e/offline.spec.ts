@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { addTea, on, onboard, tap } from './support/app';
+import { addTea, arriveAt, on, onboard, tap } from './support/app';
 import { startReleaseProxy } from './support/releaseProxy';
 import { test as base, expect } from './support/test';
 
@@ -53,6 +53,7 @@ test('an update leaves a steep alone, arrives with the next load, and then works
   await expect(on(page, 'open-measures')).toBeVisible();
   expect(await page.evaluate(() => performance.timeOrigin)).toBe(loadedAt);
   expect((await storedScripts(page)).some((url) => !url.includes('-next'))).toBe(true);
+  await arriveAt(page, '/settings');
 
   await page.reload();
   await expect

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { addTea, expectWords, fill, on, tap } from './support/app';
+import { addTea, arriveAt, expectWords, fill, on, tap } from './support/app';
 import { brewAndRate, brewPot, expectTeaGrams, startWithTea } from './support/rate';
 import { expect, test } from './support/test';
 
@@ -22,6 +22,7 @@ test('acceptance 5: "heavy" takes 10 g/L to 9.5, and the brew is kept', async ({
 
   await saveThrice(page);
   await expectTeaGrams(page, '7.1');
+  await arriveAt(page, '/');
 
   await page.reload();
   await tap(page, 'tab-book', 'book-dose');

@@ -1,5 +1,5 @@
 import { LANGUAGES } from '@tea/core/text/voice';
-import { expectWords, fill, on, tap } from './support/app';
+import { arriveAt, expectWords, fill, on, tap } from './support/app';
 import { checkScreen } from './support/checkScreen';
 import { brewAndRate, brewPot, expectTeaGrams, startWithTea } from './support/rate';
 import { expect, test } from './support/test';
@@ -47,6 +47,7 @@ test('neither an undone rating nor a brew for guests teaches anything', async ({
   const firstOffer = await on(page, 'take-suggestion').textContent();
   await tap(page, 'take-suggestion');
   await expect(on(page, 'last-change')).toBeVisible();
+  await arriveAt(page, '/');
   await page.reload();
   await tap(page, 'undo-change');
   await expectTeaGrams(page, '10');

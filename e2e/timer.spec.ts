@@ -1,5 +1,5 @@
 import { LANGUAGES } from '@tea/core/text/voice';
-import { expectWords, fill, on, tap } from './support/app';
+import { arriveAt, expectWords, fill, on, tap } from './support/app';
 import { checkScreen } from './support/checkScreen';
 import { expect, test } from './support/test';
 import { openTimer, setClock } from './support/timer';
@@ -142,6 +142,7 @@ for (const language of LANGUAGES) {
     await checkScreen(page, `timer-cancel-${language}`);
     await tap(page, 'confirm');
     await expect(on(page, 'start-brew')).toBeVisible();
+    await arriveAt(page, '/');
     await page.goto('/timer');
     await expect(on(page, 'to-brew')).toBeVisible();
     await checkScreen(page, `timer-idle-${language}`);

@@ -19,6 +19,10 @@ export async function fill(page: Page, fields: Record<string, string | number>) 
 export const expectWords = (locator: Locator) =>
   expect.poll(async () => withoutDirectionMarks(await locator.innerText()));
 
+/** After going back the address follows the screen, so a reload must wait for it. */
+export const arriveAt = (page: Page, path: string) =>
+  expect(page).toHaveURL(({ pathname }) => pathname === path);
+
 export async function onboard(page: Page, language = 'ae') {
   await page.goto('/');
   await tap(page, `language-${language}`, 'onboarding-next', 'onboarding-next');
@@ -39,4 +43,5 @@ export async function addTea(page: Page, fields: Record<string, string | number>
   await fill(page, { ...SAMPLE_TEA, ...fields });
   await tap(page, 'save-dose');
   await expect(on(page, 'add-type')).toBeVisible();
+  await arriveAt(page, '/book');
 }

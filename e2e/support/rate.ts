@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { addTea, expectWords, on, onboard, tap } from './app';
+import { addTea, arriveAt, expectWords, on, onboard, tap } from './app';
 
 /** A new user with one tea, on Brew, under a clock that the test can move. */
 export async function startWithTea(page: Page, fields = {}, language?: string) {
@@ -25,6 +25,7 @@ export async function brewAndRate(page: Page, ...testIDs: string[]) {
   await brewPot(page);
   await tap(page, ...testIDs);
   await expect(on(page, 'start-brew')).toBeVisible();
+  await arriveAt(page, '/');
 }
 
 export const expectTeaGrams = (page: Page, grams: string) =>
