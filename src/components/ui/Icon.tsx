@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import type { Palette } from './palette';
 import { useColors } from './theme';
@@ -9,11 +9,11 @@ export type Glyph = LucideIcon;
 
 type Props = { glyph: Glyph; color?: keyof Palette; size?: number };
 
+const RIGID = { flexShrink: 0 };
+
 export function Icon({ glyph: Drawing, color = 'ink', size = 22 }: Props) {
   const colors = useColors();
-  return (
-    <View aria-hidden>
-      <Drawing color={colors[color]} size={size} strokeWidth={1.9} />
-    </View>
-  );
+  const drawing = <Drawing color={colors[color]} size={size} strokeWidth={1.9} style={RIGID} />;
+  // In a browser the glyph hides itself from screen readers.
+  return Platform.OS === 'web' ? drawing : <View aria-hidden>{drawing}</View>;
 }

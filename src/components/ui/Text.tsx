@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 
 import type { Palette } from './palette';
-import { fonts, useColors } from './theme';
+import { fonts, makeStyles } from './theme';
 
 /** Phones scale points with the user's text size; browsers scale only rem. */
 const scalable = (points: number) =>
@@ -39,6 +39,10 @@ const styles = StyleSheet.create({
   centered: { writingDirection: 'rtl', textAlign: 'center' },
 });
 
+const useInks = makeStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+
 type Props = TextProps & {
   variant?: keyof typeof variants;
   color?: keyof Palette;
@@ -46,16 +50,11 @@ type Props = TextProps & {
 };
 
 export function Text({ variant = 'body', color = 'ink', centered, style, ...props }: Props) {
-  const colors = useColors();
+  const inks = useInks();
   return (
     <NativeText
       {...props}
-      style={[
-        centered ? styles.centered : styles.start,
-        variants[variant],
-        { color: colors[color] },
-        style,
-      ]}
+      style={[centered ? styles.centered : styles.start, variants[variant], inks[color], style]}
     />
   );
 }

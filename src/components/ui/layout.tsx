@@ -6,15 +6,17 @@ import { space } from './theme';
 type Props = ViewProps & { gap?: keyof typeof space; grow?: boolean };
 
 export function Column({ gap = 'md', grow, style, ...props }: Props) {
-  return <View {...props} style={[{ gap: space[gap] }, grow && styles.grow, style]} />;
+  return <View {...props} style={[gaps[gap], grow && styles.grow, style]} />;
 }
 
-export function Row({ gap = 'sm', style, ...props }: Props) {
-  return <Column {...props} gap={gap} style={[styles.row, style]} />;
+export function Row({ gap = 'sm', grow, style, ...props }: Props) {
+  return <View {...props} style={[gaps[gap], grow && styles.grow, styles.row, style]} />;
 }
 
-export function Wrap({ style, ...props }: Props) {
-  return <Row {...props} style={[styles.wrap, style]} />;
+export function Wrap({ gap = 'sm', grow, style, ...props }: Props) {
+  return (
+    <View {...props} style={[gaps[gap], grow && styles.grow, styles.row, styles.wrap, style]} />
+  );
 }
 
 /** Equal columns that stack when each would be narrower than `minWidth`. */
@@ -28,6 +30,10 @@ export function Columns({ children, minWidth = 120 }: { children: ReactNode; min
     </Wrap>
   );
 }
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },
