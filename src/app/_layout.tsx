@@ -1,4 +1,4 @@
-import { SplashScreen, Stack, type ErrorBoundaryProps } from 'expo-router';
+import { SplashScreen, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect } from 'react';
 import { Provider } from 'react-redux';
 
@@ -6,7 +6,7 @@ import { DEFAULT_VOICE } from '@tea/core/text/voice';
 import { AlertWatcher } from '@/components/alerts/AlertWatcher';
 import { AppFrame } from '@/components/shell/AppFrame';
 import { LaunchFault } from '@/components/shell/LaunchFault';
-import { stackProps } from '@/components/shell/navigatorProps';
+import { AppStack } from '@/components/shell/navigators';
 import { NoticeToast } from '@/components/shell/NoticeToast';
 import { SteepWatcher } from '@/components/timer/SteepWatcher';
 import { useAppFonts } from '@/components/ui/useAppFonts';
@@ -35,7 +35,7 @@ export default function RootLayout() {
     <AppFrame>
       {'store' in outcome ? (
         <Provider store={outcome.store}>
-          <Stack {...stackProps} />
+          <AppStack />
           <SteepWatcher />
           <AlertWatcher />
           <NoticeToast />

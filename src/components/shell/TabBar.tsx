@@ -1,10 +1,10 @@
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Settings from 'lucide-react-native/icons/settings';
 import Store from 'lucide-react-native/icons/store';
 import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { tabText } from '@tea/core/text/messages/tabs';
 import { useText } from '@/hooks/useText';
@@ -22,40 +22,47 @@ const TABS = [
   { id: 'settings', route: 'settings', icon: Settings },
 ] as const;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+type Choose = (route: string) => void;
+type TabProps = (typeof TABS)[number] & { selected: boolean; onChoose: Choose };
+
+function Tab({ id, route, icon, selected, onChoose }: TabProps) {
   const t = useText();
   const styles = useStyles();
+  const ink = selected ? 'teaInk' : 'inkMuted';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      testID={`tab-${id}`}
+      style={styles.tab}
+      onPress={() => onChoose(route)}
+    >
+      <View style={[styles.pill, selected && styles.selectedPill]}>
+        <Icon glyph={icon} color={ink} />
+      </View>
+      <Text
+        variant={selected ? 'label' : 'caption'}
+        color={ink}
+        centered
+        allowFontScaling={false}
+        style={styles.label}
+      >
+        {t(tabText[id])}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar({ current, onChoose }: { current: string | undefined; onChoose: Choose }) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
   return (
     <View role="navigation">
       <SteepBar />
-      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-        {TABS.map(({ id, route, icon }) => {
-          const selected = state.routes[state.index]?.name === route;
-          const ink = selected ? 'teaInk' : 'inkMuted';
-          return (
-            <Touchable
-              key={id}
-              role="tab"
-              aria-selected={selected}
-              testID={`tab-${id}`}
-              style={styles.tab}
-              onPress={() => navigation.navigate(route)}
-            >
-              <View style={[styles.pill, selected && styles.selectedPill]}>
-                <Icon glyph={icon} color={ink} />
-              </View>
-              <Text
-                variant={selected ? 'label' : 'caption'}
-                color={ink}
-                centered
-                allowFontScaling={false}
-                style={styles.label}
-              >
-                {t(tabText[id])}
-              </Text>
-            </Touchable>
-          );
-        })}
+      <View role="tablist" style={[styles.bar, { paddingBottom: bottom }]}>
+        {TABS.map((tab) => (
+          <Tab key={tab.id} {...tab} selected={tab.route === current} onChoose={onChoose} />
+        ))}
       </View>
     </View>
   );

@@ -1,3 +1,0 @@
-export const tabsProps = { screenOptions: { headerShown: false } };
-
-export const stackProps = tabsProps;
