@@ -19,11 +19,26 @@ import { Menu } from '../common/Menu';
 import { IconButton } from '../ui/IconButton';
 import { NameDialog } from './NameDialog';
 
+function RenameDialog({ item, onClose }: { item: Brand | TeaType; onClose: () => void }) {
+  const t = useText();
+  const dispatch = useAppDispatch();
+  const book = useAppSelector(selectBook);
+  const siblings = 'brandId' in item ? typesOf(book, item.brandId) : book.brands;
+  return (
+    <NameDialog
+      title={t(bookText.rename)}
+      current={item.name}
+      others={siblings.filter(({ id }) => id !== item.id)}
+      onSave={(name) => dispatch(renameInBook(item.id, name))}
+      onClose={onClose}
+    />
+  );
+}
+
 /** Add to, rename or delete a brand or a type. */
 export function ShelfMenu({ item }: { item: Brand | TeaType }) {
   const t = useText();
   const dispatch = useAppDispatch();
-  const book = useAppSelector(selectBook);
   const [shown, show] = useState<'menu' | 'rename' | 'delete'>();
   const close = () => show(undefined);
   const { id, name } = item;
@@ -67,17 +82,7 @@ export function ShelfMenu({ item }: { item: Brand | TeaType }) {
           ]}
         />
       )}
-      {shown === 'rename' && (
-        <NameDialog
-          title={t(bookText.rename)}
-          current={name}
-          others={(isType ? typesOf(book, item.brandId) : book.brands).filter(
-            (other) => other.id !== id,
-          )}
-          onSave={(next) => dispatch(renameInBook(id, next))}
-          onClose={close}
-        />
-      )}
+      {shown === 'rename' && <RenameDialog item={item} onClose={close} />}
       {shown === 'delete' && (
         <Confirm
           destructive

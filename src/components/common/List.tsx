@@ -5,7 +5,7 @@ import { space } from '../ui/theme';
 
 // When the edge of its window falls between two rows, a FlatList goes on to draw all it was given.
 // So rows have no `gap`; and since rounding can still leave one, they are given a batch at a time.
-const BATCH_ROWS = 50;
+const BATCH_ROWS = 20;
 
 const Separator = () => <View style={styles.separator} />;
 

@@ -19,12 +19,12 @@ function groupBy<Row>(rows: Row[], parentOf: (row: Row) => string) {
 
 /** The book as a tree: names in Arabic order, doses oldest first. */
 export function shelfOf(book: Book): ShelfBrand[] {
-  const typesOf = groupBy(sortByName(book.types), (type) => type.brandId);
+  const typesOf = groupBy(book.types, (type) => type.brandId);
   const oldestFirst = [...book.doses].sort((first, second) => first.createdAt - second.createdAt);
   const dosesOf = groupBy(oldestFirst, (dose) => dose.typeId);
   return sortByName(book.brands).map((brand) => ({
     brand,
-    types: typesOf(brand.id).map((type) => ({ type, doses: dosesOf(type.id) })),
+    types: sortByName(typesOf(brand.id)).map((type) => ({ type, doses: dosesOf(type.id) })),
   }));
 }
 

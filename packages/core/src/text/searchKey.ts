@@ -45,6 +45,7 @@ export const searchWords = (query: string) =>
 
 /** A test for names that hold every word of the query. */
 export function searchFor(query: string): (text: string) => boolean {
+  if (query === '') return () => true;
   const words = searchWords(query);
   return (text) => {
     const key = searchTextOf(text);
