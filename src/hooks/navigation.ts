@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 
 import type { BookLimit } from '@tea/core/book/freeLimits';
 
@@ -12,3 +12,9 @@ export const goToBrew = () => router.dismissTo('/');
 
 /** A screen opened by a link has nothing behind it. */
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
+
+/** As `goBack`, but in this very tick. The router's own calls wait for a render. */
+export function useGoBackNow() {
+  const navigation = useNavigation();
+  return () => (navigation.canGoBack() ? navigation.goBack() : goBack());
+}

@@ -1,9 +1,9 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 
-/** Calls back when a screen that stayed mounted, such as a tab, is shown again. */
+/** Calls back when a screen that stayed mounted, such as a tab, has been drawn again. */
 export function useOnReturn(onReturn: () => unknown) {
-  const isFocused = useIsFocused();
+  const isFocused = useDeferredValue(useIsFocused());
   const wasFocused = useRef(true);
   useEffect(() => {
     if (isFocused && !wasFocused.current) onReturn();

@@ -7,12 +7,13 @@ import { rateText } from '@tea/core/text/messages/rate';
 import { informed } from '@/redux/noticeSlice';
 import { saveRating, skipRating } from '@/redux/ratingThunks';
 import { silenceSteep } from '@/redux/steepThunks';
-import { goBack } from './navigation';
+import { useGoBackNow } from './navigation';
 import { useAppDispatch } from './store';
 
 /** The Rate screen's answers and its ways out. `heldBack` is a recipe that would replace an edit. */
 export function useRating({ id: brewId, forGuests }: Brew) {
   const dispatch = useAppDispatch();
+  const goBack = useGoBackNow();
   const [verdict, setVerdict] = useState<Verdict>({ ratings: [], very: [], forGuests });
   const [heldBack, setHeldBack] = useState<Recipe>();
   const hasLeft = useRef(false);
@@ -29,10 +30,10 @@ export function useRating({ id: brewId, forGuests }: Brew) {
   }
 
   async function save(next: Recipe, replacesEdit = false) {
-    const outcome = await dispatch(saveRating({ brewId, verdict, next, replacesEdit }));
+    const outcome = await dispatch(saveRating({ brewId, verdict, next, replacesEdit }, leave));
     setHeldBack(outcome === 'editInTheWay' ? next : undefined);
     if (outcome === 'saved') dispatch(informed(rateText.saved));
-    if (outcome === 'saved' || outcome === 'alreadyRated') leave();
+    if (outcome === 'alreadyRated') leave();
   }
 
   const skip = () => dispatch(skipRating(brewId)).then(leave);

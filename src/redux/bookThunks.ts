@@ -7,7 +7,7 @@ import type { Tea } from '@tea/core/dosing/pot';
 import type { Vessel } from '@tea/core/model/records';
 import { edited, tombstoned } from '@tea/core/model/recordSet';
 import { selectBook, selectTea, selectVessels } from './bookSlice';
-import { commit } from './commit';
+import { commit, type OnStored } from './commit';
 import { selectIsPremium } from './entitlementSlice';
 import { changeSettings } from './settingsSlice';
 import type { AppThunk } from './store';
@@ -17,7 +17,7 @@ export type SaveOutcome = { saved: Tea } | { refused: Refusal };
 
 /** Edits the given dose, or else adds one within the free limits and puts it on Brew. */
 export const saveDose =
-  (draft: DoseDraft, editedId?: string): AppThunk<SaveOutcome> =>
+  (draft: DoseDraft, editedId?: string, onStored?: OnStored): AppThunk<SaveOutcome> =>
   async (dispatch, getState) => {
     let doseId = editedId;
     let refused: Refusal | undefined;
@@ -36,7 +36,7 @@ export const saveDose =
         }
         doseId = addition.dose.id;
         return { records: addition.records };
-      }),
+      }, onStored),
     );
     const saved = selectTea(getState(), doseId);
     if (refused || !written || !saved) return { refused: refused ?? 'writeFailed' };

@@ -3,11 +3,12 @@ import { edited } from '@tea/core/model/recordSet';
 import { isSameRecipe, recipeFrom } from '@tea/core/taste/axes';
 import { doseAfter, editsInTheWay, ratedBrewOf, type Verdict } from '@tea/core/taste/verdict';
 import { selectTea } from './bookSlice';
-import { commit } from './commit';
+import { commit, type OnStored } from './commit';
 import type { Change } from './events';
-import { readBrew, readLastChange, writeLastChange } from './services/database/tasteQueries';
+import { readBrew } from './services/database/tasteQueries';
 import { selectSteep } from './steepSlice';
 import type { AppThunk, RootState } from './store';
+import { selectLastChange } from './tasteSlice';
 
 /** Clears the finished steep of this brew, and never another pot's. */
 const endOfSteep = (state: RootState, brewId: string): Change | null =>
@@ -20,7 +21,7 @@ type RatingOutcome = 'saved' | 'editInTheWay' | 'alreadyRated' | 'writeFailed';
 
 /** Writes the ratings and the new dose together. A brew that has ratings takes no more. */
 export const saveRating =
-  ({ brewId, verdict, next, replacesEdit }: Rated): AppThunk<RatingOutcome> =>
+  ({ brewId, verdict, next, replacesEdit }: Rated, onStored?: OnStored): AppThunk<RatingOutcome> =>
   async (dispatch) => {
     let outcome: RatingOutcome = 'alreadyRated';
     const written = await dispatch(
@@ -41,11 +42,13 @@ export const saveRating =
         }
         const before = recipeFrom((axis) => dose[axis]);
         const after = doseAfter(dose, brewed, next);
-        const stays = isSameRecipe(before, after);
-        await writeLastChange(sql, dose.id, stays ? null : { brewId, before, after, seen: false });
-        if (stays) return ratingOnly;
-        return { ...ratingOnly, records: { brews, doses: [edited(dose, after, now)] } };
-      }),
+        if (isSameRecipe(before, after)) return { ...ratingOnly, lastChanges: { [dose.id]: null } };
+        return {
+          ...ratingOnly,
+          records: { brews, doses: [edited(dose, after, now)] },
+          lastChanges: { [dose.id]: { brewId, before, after, seen: false } },
+        };
+      }, onStored),
     );
     return written ? outcome : 'writeFailed';
   };
@@ -63,19 +66,20 @@ export const declineRating = (brewId: string) =>
 /** Puts the dose back and takes the ratings off their brew, which can then be rated again. */
 export const undoLastChange = (doseId: string) =>
   commit(async ({ sql, state, now }) => {
-    const change = await readLastChange(sql, doseId);
+    const change = selectLastChange(state, doseId);
     const dose = selectTea(state, doseId)?.dose;
     if (!change || !dose || !isSameRecipe(dose, change.after)) return null;
 
-    await writeLastChange(sql, doseId, null);
     const brew = await readBrew(sql, change.brewId);
     const brews = brew ? [edited(brew, { ratings: [], very: [], awaitsRating: true }, now)] : [];
-    return { records: { brews, doses: [edited(dose, change.before, now)] } };
+    return {
+      records: { brews, doses: [edited(dose, change.before, now)] },
+      lastChanges: { [doseId]: null },
+    };
   });
 
 export const markLastChangeSeen = (doseId: string) =>
-  commit(async ({ sql }) => {
-    const change = await readLastChange(sql, doseId);
-    if (change) await writeLastChange(sql, doseId, { ...change, seen: true });
-    return null;
+  commit(({ state }) => {
+    const change = selectLastChange(state, doseId);
+    return change ? { lastChanges: { [doseId]: { ...change, seen: true } } } : null;
   });

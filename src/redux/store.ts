@@ -22,6 +22,7 @@ import { noticeSlice } from './noticeSlice';
 import type { Services } from './services/createServices';
 import { settingsSlice } from './settingsSlice';
 import { steepSlice } from './steepSlice';
+import { tasteSlice } from './tasteSlice';
 import { unsentSlice } from './unsentSlice';
 
 /** Slices that load with their screens add themselves here, and to `rootReducer`. */
@@ -36,6 +37,7 @@ export const rootReducer = combineSlices(
   noticeSlice,
   settingsSlice,
   steepSlice,
+  tasteSlice,
   unsentSlice,
 ).withLazyLoadedSlices<LazySlices>();
 

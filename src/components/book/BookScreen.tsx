@@ -10,6 +10,7 @@ import { searchShelf } from '@tea/core/book/shelf';
 import { bookText } from '@tea/core/text/messages/book';
 import { commonText } from '@tea/core/text/messages/common';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
+import { useScreenSelector } from '@/hooks/useScreenSelector';
 import { useText } from '@/hooks/useText';
 import { selectBook, selectShelf } from '@/redux/bookSlice';
 import { addBrand } from '@/redux/bookThunks';
@@ -31,8 +32,8 @@ const MOST_TYPES_SHOWN_OPEN = 8;
 export function BookScreen() {
   const t = useText();
   const dispatch = useAppDispatch();
-  const { brands, types } = useAppSelector(selectBook);
-  const shelf = useAppSelector(selectShelf);
+  const { brands, types } = useScreenSelector(selectBook);
+  const shelf = useScreenSelector(selectShelf);
   const premium = useAppSelector(selectIsPremium);
   const [query, setQuery] = useState('');
   const [addingBrand, setAddingBrand] = useState(false);

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 
 import { brewText } from '@tea/core/text/messages/brew';
-import { useAppSelector } from '@/hooks/store';
+import { useScreenSelector } from '@/hooks/useScreenSelector';
 import { useText } from '@/hooks/useText';
 import { selectChosenTea } from '@/redux/bookSlice';
 import { TeaSetDrawing } from '../art/TeaSetDrawing';
@@ -13,7 +13,7 @@ import { PotPlanner } from './PotPlanner';
 
 export function BrewScreen() {
   const t = useText();
-  const tea = useAppSelector(selectChosenTea);
+  const tea = useScreenSelector(selectChosenTea);
   if (tea) return <PotPlanner tea={tea} />;
   return (
     <Page

@@ -59,7 +59,7 @@ export function PotPlanner({ tea }: { tea: Tea }) {
   return (
     <Page tab title={t(brewText.title)} footer={start}>
       <Column>
-        <TasteCards />
+        <TasteCards dose={tea.dose} />
         <TeaPickers tea={tea} />
         <Quantities recipe={tea.dose} waterMl={water.ml} />
         <WaterAmount water={water} />

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { useNavigation, type NativeStackNavigationProp } from 'expo-router';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState } from 'react';
 
@@ -21,13 +21,14 @@ type Props = {
 /** Starts a steep and opens Timer. It asks first if another steep is under way. */
 export function StartButton({ pot, label, replace, testID }: Props) {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation<NativeStackNavigationProp<{ timer: undefined }>>();
   const isSteeping = useAppSelector(selectIsSteeping);
   const [stage, setStage] = useState<'idle' | 'asking' | 'starting'>('idle');
 
   async function start() {
     setStage('starting');
-    if (pot && (await dispatch(startSteep(pot))))
-      router[replace ? 'replace' : 'navigate']('/timer');
+    const openTimer = () => (replace ? navigation.replace('timer') : navigation.navigate('timer'));
+    if (pot) await dispatch(startSteep(pot, openTimer));
     setStage('idle');
   }
 

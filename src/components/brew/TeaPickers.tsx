@@ -1,7 +1,7 @@
 import { sayDoseName } from '@tea/core/book/sayDose';
 import type { Tea } from '@tea/core/dosing/pot';
 import { teaText } from '@tea/core/text/messages/tea';
-import { useAppSelector } from '@/hooks/store';
+import { useScreenSelector } from '@/hooks/useScreenSelector';
 import { useSetting } from '@/hooks/useSetting';
 import { useText } from '@/hooks/useText';
 import { selectTeas } from '@/redux/bookSlice';
@@ -14,7 +14,7 @@ const optionsFor = (rows: { id: string; name: string }[]) =>
 
 export function TeaPickers({ tea }: { tea: Tea }) {
   const t = useText();
-  const teas = useAppSelector(selectTeas);
+  const teas = useScreenSelector(selectTeas);
   const [, chooseDose] = useSetting('lastDoseId');
   const ofBrand = teas.filter(({ brand }) => brand === tea.brand);
   const ofType = ofBrand.filter(({ type }) => type === tea.type);

@@ -9,7 +9,7 @@ import type { Problem } from '@tea/core/input/problem';
 import { commonText } from '@tea/core/text/messages/common';
 import { doseFormText } from '@tea/core/text/messages/doseForm';
 import { teaText } from '@tea/core/text/messages/tea';
-import { goBack, openPaywall } from '@/hooks/navigation';
+import { openPaywall, useGoBackNow } from '@/hooks/navigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useDoseForm, type DoseTarget } from '@/hooks/useDoseForm';
 import { useText } from '@/hooks/useText';
@@ -29,6 +29,7 @@ import { Starters } from './Starters';
 export function DoseFormScreen() {
   const t = useText();
   const dispatch = useAppDispatch();
+  const goBack = useGoBackNow();
   const target = useLocalSearchParams<DoseTarget>();
   const form = useDoseForm(target);
   const { control } = form;
@@ -46,11 +47,10 @@ export function DoseFormScreen() {
     if (saved.current) return;
     // Set before the write, so that a second tap cannot add the dose again.
     saved.current = true;
-    const outcome = await dispatch(saveDose(draft, target.doseId));
+    const outcome = await dispatch(saveDose(draft, target.doseId, goBack));
     saved.current = 'saved' in outcome;
     if ('saved' in outcome) {
       community.onSaved(outcome.saved);
-      goBack();
     } else if (outcome.refused === 'nameTaken') {
       form.setError('typeName', { message: 'taken' satisfies Problem }, { shouldFocus: true });
     } else if (outcome.refused !== 'writeFailed') {

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Dose } from '@tea/core/model/records';
@@ -19,14 +18,9 @@ export function ChangeCard({ dose }: { dose: Dose }) {
   const t = useText();
   const dispatch = useAppDispatch();
   const change = useLastChange(dose);
-  const [closedDose, setClosedDose] = useState<Dose>();
-  if (!change || change.seen || dose === closedDose) return null;
+  if (!change || change.seen) return null;
 
-  function close() {
-    setClosedDose(dose);
-    void dispatch(markLastChangeSeen(dose.id));
-  }
-
+  const close = () => dispatch(markLastChangeSeen(dose.id));
   return (
     <ClosableCard testID="last-change" closeLabel={t(commonText.close)} onClose={close}>
       <Wrap grow gap="xs">

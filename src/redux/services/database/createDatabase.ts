@@ -1,5 +1,8 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+
 import { createQueue } from '../createQueue';
 import { MIGRATIONS } from './migrations';
+import { reusingWrites } from './reusingWrites';
 import { DatabaseUnavailable, type Database, type Sql } from './types';
 
 // A long log's indexes outgrow the default 2 MB, and in a browser each page that misses is slow.
@@ -31,7 +34,8 @@ async function migrate(sql: Sql) {
 }
 
 /** Transactions on one connection would interleave, so all work waits in one queue. */
-export async function createDatabase(sql: Sql): Promise<Database> {
+export async function createDatabase(file: SQLiteDatabase): Promise<Database> {
+  const sql = reusingWrites(file);
   await sql.execAsync(`PRAGMA cache_size = -${MAX_CACHE_KIB}; PRAGMA temp_store = MEMORY;`);
   await migrate(sql);
   const enqueue = createQueue();

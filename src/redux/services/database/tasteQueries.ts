@@ -1,7 +1,7 @@
 import type { Recipe } from '@tea/core/model/recipe';
 import { ratedBrewOf } from '@tea/core/taste/verdict';
 import { selectRecords } from './records';
-import { readState, writeState } from './state';
+import { writeState } from './state';
 import type { Sql } from './types';
 
 const TEACHES = "deleted = 0 AND forGuests = 0 AND ratings <> '[]' AND doseId = ?";
@@ -48,10 +48,22 @@ export async function readAwaitingBrew(sql: Sql) {
 /** What a dose's last rating did to it. It stays on this device, for Undo. */
 type LastChange = { brewId: string; before: Recipe; after: Recipe; seen: boolean };
 
-const lastChangeKey = (doseId: string) => `lastChange:${doseId}`;
+/** By dose id. */
+export type LastChanges = Record<string, LastChange | null>;
 
-export const readLastChange = (sql: Sql, doseId: string) =>
-  readState<LastChange>(sql, lastChangeKey(doseId));
+const LAST_CHANGE = 'lastChange:';
 
-export const writeLastChange = (sql: Sql, doseId: string, change: LastChange | null) =>
-  writeState(sql, lastChangeKey(doseId), change);
+export async function readLastChanges(sql: Sql): Promise<LastChanges> {
+  const rows = await sql.getAllAsync<{ key: string; value: string }>(
+    'SELECT key, value FROM state WHERE key GLOB ?',
+    [`${LAST_CHANGE}*`],
+  );
+  return Object.fromEntries(
+    rows.map(({ key, value }) => [key.slice(LAST_CHANGE.length), JSON.parse(value)]),
+  );
+}
+
+export async function writeLastChanges(sql: Sql, changes: LastChanges) {
+  for (const [doseId, change] of Object.entries(changes))
+    await writeState(sql, LAST_CHANGE + doseId, change);
+}
