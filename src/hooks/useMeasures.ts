@@ -2,13 +2,13 @@ import { SUGAR_MEASURE } from '@tea/core/dosing/measures';
 import { sayMeasure } from '@tea/core/dosing/sayMeasure';
 import { unitText } from '@tea/core/text/messages/units';
 import { selectSettings } from '@/redux/settingsSlice';
-import { useAppSelector } from './store';
+import { useScreenSelector } from './useScreenSelector';
 import { useText } from './useText';
 
 /** Grams as the user's own spoons, bags and cubes: a line for each measure. */
 export function useMeasures() {
   const t = useText();
-  const settings = useAppSelector(selectSettings);
+  const settings = useScreenSelector(selectSettings);
   const { sugarUnit } = settings;
   return {
     tea: (grams: number) => [

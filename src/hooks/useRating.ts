@@ -29,10 +29,14 @@ export function useRating({ id: brewId, forGuests }: Brew) {
     void dispatch(silenceSteep());
   }
 
+  function onSaved() {
+    dispatch(informed(rateText.saved));
+    leave();
+  }
+
   async function save(next: Recipe, replacesEdit = false) {
-    const outcome = await dispatch(saveRating({ brewId, verdict, next, replacesEdit }, leave));
+    const outcome = await dispatch(saveRating({ brewId, verdict, next, replacesEdit }, onSaved));
     setHeldBack(outcome === 'editInTheWay' ? next : undefined);
-    if (outcome === 'saved') dispatch(informed(rateText.saved));
     if (outcome === 'alreadyRated') leave();
   }
 

@@ -28,6 +28,7 @@ export function List<Item>({ data = [], onEndReached, ...props }: Props<Item>) {
     <FlatList
       keyboardShouldPersistTaps="handled"
       windowSize={5}
+      onEndReachedThreshold={2}
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={Separator}
       ListHeaderComponentStyle={styles.header}

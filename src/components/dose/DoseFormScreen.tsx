@@ -11,6 +11,7 @@ import { doseFormText } from '@tea/core/text/messages/doseForm';
 import { teaText } from '@tea/core/text/messages/tea';
 import { openPaywall, useGoBackNow } from '@/hooks/navigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
+import { useDebounced } from '@/hooks/useDebounced';
 import { useDoseForm, type DoseTarget } from '@/hooks/useDoseForm';
 import { useText } from '@/hooks/useText';
 import { selectBook } from '@/redux/bookSlice';
@@ -34,6 +35,8 @@ export function DoseFormScreen() {
   const form = useDoseForm(target);
   const { control } = form;
   const { isDirty, isSubmitting } = useFormState({ control });
+  // Most saves are over too soon for a spinner to be more than a flicker.
+  const isSlowToSave = useDebounced(isSubmitting);
   const saved = useRef(false);
 
   const book = useAppSelector(selectBook);
@@ -66,7 +69,7 @@ export function DoseFormScreen() {
         <Button
           label={t(commonText.save)}
           testID="save-dose"
-          busy={isSubmitting}
+          busy={isSubmitting && isSlowToSave}
           onPress={() => form.handleSubmit(save)()}
         />
       }

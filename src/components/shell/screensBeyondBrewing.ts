@@ -1,3 +1,6 @@
+// It adds itself to the store, which must not happen in the middle of a render.
+import '@/redux/api';
+
 export { AccountScreen } from '../account/AccountScreen';
 export { BackupScreen } from '../backup/BackupScreen';
 export { BookScreen } from '../book/BookScreen';
