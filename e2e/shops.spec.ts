@@ -198,6 +198,20 @@ test('without a connection Shops says so, and Retry loads it', async ({ page }) 
   await expectListed(page).toEqual(BY_NAME);
 });
 
+test('a map whose code cannot load leaves the screen standing, and loads on a retry', async ({
+  page,
+}) => {
+  await page.route(/MapCanvas.*\.js/, (route) => route.abort());
+  await openShops(page);
+  await tap(page, 'show-map');
+  await expect(on(page, 'retry')).toBeVisible();
+  await expect(on(page, 'show-list')).toBeVisible();
+  await checkScreen(page, 'map-not-loaded');
+  await page.unrouteAll();
+  await tap(page, 'retry');
+  await expect(pin(page, EVENT)).toBeVisible();
+});
+
 test('a suggestion goes from a guest, through sign-in and a moderator, to the list', async ({
   page,
   server,

@@ -15,6 +15,7 @@ export function lazyChunk<Exports extends object>(importChunk: () => Promise<Exp
       if (!chunk) load().then(setChunk, () => setChunk('failed'));
     }, [chunk]);
 
-    return { chunk, retry: () => setChunk(undefined) };
+    const failed = chunk === 'failed';
+    return { chunk: failed ? undefined : chunk, failed, retry: () => setChunk(undefined) };
   };
 }

@@ -19,11 +19,12 @@ const useScene = lazyChunk(() => import('./TeapotScene'));
 export function Teapot({ steep }: { steep: Steep }) {
   const t = useText();
   const widest = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * space.sm;
-  const scene = useDeferredValue(useScene().chunk ?? null, null);
+  const { chunk, failed } = useScene();
+  const scene = useDeferredValue(chunk ?? null, null);
   return (
     <View style={[styles.room, { maxHeight: widest / ASPECT }]}>
-      {scene === 'failed' && <TeaSetDrawing size={MIN_HEIGHT} />}
-      {scene && scene !== 'failed' && (
+      {failed && <TeaSetDrawing size={MIN_HEIGHT} />}
+      {scene && (
         <View
           accessible
           role="img"

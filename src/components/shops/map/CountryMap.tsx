@@ -1,20 +1,19 @@
-import { lazy, Suspense } from 'react';
 import { View } from 'react-native';
 
-import { Loading } from '../../common/Loading';
+import { lazyChunk } from '@/hooks/lazyChunk';
+import { ChunkState } from '../../common/ChunkState';
 import { makeStyles, radius } from '../../ui/theme';
 import type { MapProps } from './types';
 
-const MapCanvas = lazy(async () => ({ default: (await import('./MapCanvas')).MapCanvas }));
+const useCanvas = lazyChunk(() => import('./MapCanvas'));
 
 /** The map's frame. Its library is loaded only when a map is first shown. */
 export function CountryMap(props: MapProps) {
   const styles = useStyles();
+  const { chunk, failed, retry } = useCanvas();
   return (
     <View testID="map" style={styles.frame}>
-      <Suspense fallback={<Loading />}>
-        <MapCanvas {...props} />
-      </Suspense>
+      {chunk ? <chunk.MapCanvas {...props} /> : <ChunkState failed={failed} onRetry={retry} />}
     </View>
   );
 }
