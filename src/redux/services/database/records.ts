@@ -66,6 +66,19 @@ export async function putRecords(sql: Sql, records: RecordSet, mark: 'unsynced' 
   }
 }
 
+/** Unlike `putRecords`, it leaves the log's indexes alone. */
+export async function markSynced(sql: Sql, records: RecordSet) {
+  for (const kind of RECORD_KINDS) {
+    const ids = records[kind]?.map(({ id }) => id);
+    if (!ids?.length) continue;
+    await sql.runAsync(
+      `UPDATE ${kind} SET unsynced = 0
+       WHERE owner = ${OPEN_OWNER} AND id IN (SELECT value FROM json_each(?))`,
+      [JSON.stringify(ids)],
+    );
+  }
+}
+
 /** What the store mirrors: everything but the brews. Deleted vessels hide their presets. */
 export async function selectOpenBook(sql: Sql) {
   const [brands, types, doses, vessels] = await Promise.all([

@@ -8,7 +8,7 @@ import {
   recordSetOf,
   type SyncRecord,
 } from '@tea/core/sync/syncRecord';
-import { putRecords, selectOpenBook, selectRecords } from '../database/records';
+import { markSynced, putRecords, selectOpenBook, selectRecords } from '../database/records';
 import type { Sql, SqlValue } from '../database/types';
 
 export async function selectEntries(
@@ -81,8 +81,10 @@ export async function storeReceipts(sql: Sql, sent: SyncRecord[], receipts: Rece
     if (receipt?.outcome === 'stored') stored.push(entry);
     if (receipt?.outcome === 'replaced') replacements.push(receipt.by);
   }
-  await putRecords(sql, recordSetOf([...stored, ...replacements]), 'synced');
-  return recordSetOf(replacements);
+  const news = recordSetOf(replacements);
+  await markSynced(sql, recordSetOf(stored));
+  await putRecords(sql, news, 'synced');
+  return news;
 }
 
 export async function storeFoldedTwins(sql: Sql, now: number): Promise<RecordSet> {
