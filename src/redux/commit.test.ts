@@ -44,10 +44,13 @@ test('whichever write of a brew fails, nothing is half saved and the step can be
   const { dispatch, getState } = (await launchTestStore({ now: () => time })).store;
   const file = await openDatabaseAsync(DATABASE_NAME);
   const rowsOf = (table) => file.getAllAsync(`SELECT * FROM ${table}`, []);
+  const leaveScreen = jest.fn();
   const everything = async () => ({
     tables: await Promise.all(['state', ...RECORD_KINDS].map(rowsOf)),
     book: getState().book,
     steep: getState().steep,
+    taste: getState().taste,
+    screensLeft: leaveScreen.mock.calls.length,
   });
   const tea = () => selectTeas(getState())[0];
 
@@ -64,15 +67,16 @@ test('whichever write of a brew fails, nothing is half saved and the step can be
     expect(await everything()).not.toEqual(before);
   }
 
-  await failEachWriteOf(saveDose({ ...SAMPLE_RECIPE, note: '' }));
-  await failEachWriteOf(startSteep(potOf(tea(), 750)));
+  await failEachWriteOf(saveDose({ ...SAMPLE_RECIPE, note: '' }, undefined, leaveScreen));
+  await failEachWriteOf(startSteep(potOf(tea(), 750), leaveScreen));
   for (const step of [pauseSteep, resumeSteep, extendSteep]) await failEachWriteOf(step());
   time += 360_000;
   for (const step of [catchUpSteep, silenceSteep]) await failEachWriteOf(step());
   const { brewId } = selectSteep(getState());
   await failEachWriteOf(
-    saveRating({ brewId, verdict: HEAVY, next: adjust(SAMPLE_RECIPE, HEAVY.ratings) }),
+    saveRating({ brewId, verdict: HEAVY, next: adjust(SAMPLE_RECIPE, HEAVY.ratings) }, leaveScreen),
   );
+  expect(leaveScreen).toHaveBeenCalledTimes(3);
   expect(tea().dose.teaGPerL).toBe(9.5);
   expect(await rowsOf('brews')).toMatchObject([{ steepSec: 360, ratings: '["heavy"]' }]);
 

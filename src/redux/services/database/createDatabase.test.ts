@@ -25,3 +25,19 @@ test('writes that overlap run one after another, and a failed one leaves nothing
   await Promise.allSettled([count(false), count(true), count(false)]);
   expect(await database.read((sql) => readState(sql, 'count'))).toBe(2);
 });
+
+test('a write is prepared once, and again after it has failed', async () => {
+  const file = await openTestSql();
+  const database = await createDatabase(file);
+  const prepare = jest.spyOn(file, 'prepareAsync');
+  const write = (value) => database.write((sql) => writeState(sql, 'count', value));
+  await write(1);
+  await write(2);
+  jest.spyOn(file, 'runAsync').mockRejectedValueOnce(new Error('disk full'));
+  await expect(write(3)).rejects.toThrow('disk full');
+  expect(prepare).toHaveBeenCalledTimes(1);
+
+  await write(3);
+  expect(prepare).toHaveBeenCalledTimes(2);
+  expect(await database.read((sql) => readState(sql, 'count'))).toBe(3);
+});
