@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,7 +13,8 @@ const SHOWN_MS = { info: 3500, error: 8000 };
 export function NoticeToast() {
   const t = useText();
   const dispatch = useAppDispatch();
-  const notice = useAppSelector(selectNotice);
+  // What the notice is about is drawn first.
+  const notice = useDeferredValue(useAppSelector(selectNotice));
   const { top } = useSafeAreaInsets();
 
   useEffect(() => {
