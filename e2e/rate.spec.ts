@@ -65,6 +65,21 @@ test('the preview explains a cancelled pair and a limit', async ({ page }) => {
   await expectWords(on(page, 'preview-steepSec')).toMatch(/^1:00\s+1:30$/);
 });
 
+test('after Save, Brew does not ask about that pot even for a moment', async ({ page }) => {
+  await startWithTea(page);
+  await brewPot(page);
+  const sightings = await page.evaluateHandle(() => {
+    const seen = { question: false };
+    new MutationObserver(() => {
+      seen.question ||= !!document.querySelector('[data-testid="how-was-it"]')?.checkVisibility();
+    }).observe(document.body, { subtree: true, childList: true, attributes: true });
+    return seen;
+  });
+  await tap(page, 'chip-heavy', 'save-rating');
+  await expect(on(page, 'last-change')).toBeVisible();
+  expect(await sightings.jsonValue()).toEqual({ question: false });
+});
+
 test('a skipped brew waits on Brew until it is rated or turned down', async ({ page }) => {
   await startWithTea(page);
   await brewAndRate(page, 'chip-heavy', 'skip-rating');
