@@ -1,8 +1,8 @@
 import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
 import { commonText } from '@tea/core/text/messages/common';
+import { usePreventRemove } from '@/hooks/usePreventRemove';
 import { useText } from '@/hooks/useText';
 import { Confirm } from './Confirm';
 

@@ -12,6 +12,7 @@ import { markLastChangeSeen } from '@/redux/ratingThunks';
 import { Button } from '../ui/Button';
 import { Wrap } from '../ui/layout';
 import { Text } from '../ui/Text';
+import { space } from '../ui/theme';
 import { ClosableCard } from './ClosableCard';
 
 export function ChangeCard({ dose }: { dose: Dose }) {
@@ -33,4 +34,4 @@ export function ChangeCard({ dose }: { dose: Dose }) {
   );
 }
 
-const styles = StyleSheet.create({ words: { flexGrow: 1, flexBasis: 140 } });
+const styles = StyleSheet.create({ words: { flexGrow: 1, flexBasis: 140, paddingVertical: space.xs } });

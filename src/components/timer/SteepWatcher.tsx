@@ -11,17 +11,19 @@ const WATCHED_WITHIN_MS = 900;
 /** Opens Rate when the steep ends: in Timer's place, or over any other screen, which is kept. */
 export function SteepWatcher() {
   const steep = useAppSelector(selectSteep);
+  return steep?.phase === 'done' && <OpenRate key={steep.endedAt} endedAt={steep.endedAt} />;
+}
+
+function OpenRate({ endedAt }: { endedAt: number }) {
   const pathname = usePathname();
   const { brewId: olderBrewId } = useGlobalSearchParams();
-  const endedAt = steep?.phase === 'done' ? steep.endedAt : undefined;
   const onTimer = pathname === '/timer';
   const onRate = pathname === '/rate' && !olderBrewId;
-  const handledEnd = useRef<number>(undefined);
+  const isHandled = useRef(false);
 
   useEffect(() => {
-    const isNew = handledEnd.current !== endedAt;
-    handledEnd.current = endedAt;
-    if (endedAt === undefined) return;
+    const isNew = !isHandled.current;
+    isHandled.current = true;
     if (!onTimer) {
       if (isNew && !onRate) router.push('/rate');
     } else if (Date.now() - endedAt > WATCHED_WITHIN_MS) {
