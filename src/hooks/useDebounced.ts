@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 const PAUSE_MS = 200;
 
-/** The last value that held for a moment, such as a pause in typing. */
+/** The value as it was at the last pause in typing. */
 export function useDebounced<Value>(value: Value) {
   const [settled, setSettled] = useState(value);
   useEffect(() => {

@@ -16,6 +16,7 @@ export function useRating({ id: brewId, forGuests }: Brew) {
   const goBack = useGoBackNow();
   const [verdict, setVerdict] = useState<Verdict>({ ratings: [], very: [], forGuests });
   const [heldBack, setHeldBack] = useState<Recipe>();
+  const [isSaving, setSaving] = useState(false);
   const hasLeft = useRef(false);
 
   // A second tap must not also close the screen underneath, which may be a half-filled form.
@@ -35,11 +36,13 @@ export function useRating({ id: brewId, forGuests }: Brew) {
   }
 
   async function save(next: Recipe, replacesEdit = false) {
+    setSaving(true);
     const outcome = await dispatch(saveRating({ brewId, verdict, next, replacesEdit }, onSaved));
+    setSaving(false);
     setHeldBack(outcome === 'editInTheWay' ? next : undefined);
     if (outcome === 'alreadyRated') leave();
   }
 
   const skip = () => dispatch(skipRating(brewId)).then(leave);
-  return { verdict, answer, save, skip, heldBack, cancel: () => setHeldBack(undefined) };
+  return { verdict, answer, save, isSaving, skip, heldBack, cancel: () => setHeldBack(undefined) };
 }

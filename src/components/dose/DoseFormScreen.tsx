@@ -11,7 +11,6 @@ import { doseFormText } from '@tea/core/text/messages/doseForm';
 import { teaText } from '@tea/core/text/messages/tea';
 import { openPaywall, useGoBackNow } from '@/hooks/navigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
-import { useDebounced } from '@/hooks/useDebounced';
 import { useDoseForm, type DoseTarget } from '@/hooks/useDoseForm';
 import { useText } from '@/hooks/useText';
 import { selectBook } from '@/redux/bookSlice';
@@ -35,8 +34,6 @@ export function DoseFormScreen() {
   const form = useDoseForm(target);
   const { control } = form;
   const { isDirty, isSubmitting } = useFormState({ control });
-  // Most saves are over too soon for a spinner to be more than a flicker.
-  const isSlowToSave = useDebounced(isSubmitting);
   const saved = useRef(false);
 
   const book = useAppSelector(selectBook);
@@ -69,7 +66,7 @@ export function DoseFormScreen() {
         <Button
           label={t(commonText.save)}
           testID="save-dose"
-          busy={isSubmitting && isSlowToSave}
+          disabled={isSubmitting}
           onPress={() => form.handleSubmit(save)()}
         />
       }

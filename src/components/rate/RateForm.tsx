@@ -32,7 +32,7 @@ export function RateForm({ brew, history }: { brew: Brew; history: RatedBrew[] }
   const t = useText();
   const dose = useAppSelector((state) => selectTea(state, brew.doseId)?.dose);
   const isJustBrewed = useAppSelector((state) => selectSteep(state)?.brewId === brew.id);
-  const { verdict, answer, save, skip, heldBack, cancel } = useRating(brew);
+  const { verdict, answer, save, isSaving, skip, heldBack, cancel } = useRating(brew);
   const rated = ratedBrewOf({ ...brew, ...verdict });
 
   const footer = (
@@ -40,7 +40,7 @@ export function RateForm({ brew, history }: { brew: Brew; history: RatedBrew[] }
       <Button
         label={t(commonText.save)}
         testID="save-rating"
-        disabled={verdict.ratings.length === 0 && !verdict.forGuests}
+        disabled={isSaving || (verdict.ratings.length === 0 && !verdict.forGuests)}
         style={styles.save}
         onPress={() => save(adjust(rated, rated.ratings))}
       />

@@ -1,7 +1,10 @@
 import { act, screen, waitFor } from 'expo-router/testing-library';
+import { openDatabaseAsync } from 'expo-sqlite';
 
 import { databaseFile } from '@/redux/services/database/databaseFile';
 import { selectRecords } from '@/redux/services/database/records';
+import { DATABASE_NAME } from '@/redux/services/database/types';
+import { prepareDevice } from '../testing/prepareDevice';
 import { fill, renderApp, tap } from '../testing/renderApp';
 
 const expectTeaGrams = (grams) =>
@@ -28,4 +31,25 @@ test('acceptance 5: a whole brew rated "heavy" leaves 9.5 g/L and one entry, als
   expect(await database.read((sql) => selectRecords(sql, 'brews', 'TRUE'))).toMatchObject([
     { waterMl: 1000, teaG: 10, sugarG: 40, steepSec: 300, ratings: ['heavy'] },
   ]);
+});
+
+test('Save is greyed while it stores, and after a failure works again with the same answers', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  await prepareDevice();
+  await renderApp();
+  await tap('start-brew', 'finish');
+  await screen.findByTestId('save-rating', {}, { timeout: 5000 });
+  await tap('chip-heavy');
+  let fail;
+  const slowWrite = new Promise((_, reject) => (fail = reject));
+  jest.spyOn(await openDatabaseAsync(DATABASE_NAME), 'runAsync').mockReturnValueOnce(slowWrite);
+
+  await tap('save-rating');
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  expect(screen.getByTestId('save-rating')).toBeDisabled();
+
+  await act(async () => fail(new Error('The disk is full')));
+  await screen.findByTestId('notice');
+  await tap('save-rating');
+  await expectTeaGrams('9.5');
 });
