@@ -17,8 +17,10 @@ export const pageByName = <Row extends { nameKey: string }>(rows: Row[]) =>
 export const nameKeyAt = (cursor = '') =>
   Buffer.from(cursor, 'base64url').toString().replaceAll('\0', '');
 
+type InMs<Row> = Omit<Row, 'createdAt'> & { createdAt: number };
+
 export function pageByTime<Row extends { id: string; createdAt: Date }>(rows: Row[]) {
-  const inMs = rows.map(({ createdAt, ...row }) => ({ ...row, createdAt: createdAt.getTime() }));
+  const inMs = rows.map((row): InMs<Row> => ({ ...row, createdAt: row.createdAt.getTime() }));
   return toPage(inMs, ({ createdAt, id }) => `${createdAt}_${id}`);
 }
 
