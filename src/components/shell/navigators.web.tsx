@@ -5,7 +5,7 @@ import {
   useIsFocused,
   type NavigatorContentProps,
 } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { TabBar } from './TabBar';
@@ -38,13 +38,15 @@ export function AppStack() {
 
 function TabScenes({ state, descriptors, actions }: NavigatorContentProps<object>) {
   const current = state.routes[state.index];
-  const [visited, setVisited] = useState<string[]>([]);
+  const [visited, setVisited] = useState(current ? [current.key] : []);
   if (current && !visited.includes(current.key)) setVisited([...visited, current.key]);
+  // On a first visit the bar answers at once, and the screen follows.
+  const mounted = useDeferredValue(visited);
 
   return (
     <>
       <View style={styles.scenes}>
-        {visited.map((key) => (
+        {mounted.map((key) => (
           <Scene key={key} shown={key === current?.key}>
             {descriptors[key]?.render()}
           </Scene>
