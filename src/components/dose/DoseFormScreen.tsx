@@ -11,7 +11,7 @@ import { doseFormText } from '@tea/core/text/messages/doseForm';
 import { teaText } from '@tea/core/text/messages/tea';
 import { openPaywall, useGoBackNow } from '@/hooks/navigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
-import { useDoseForm, type DoseTarget } from '@/hooks/useDoseForm';
+import { useDoseForm, type DoseForm, type DoseTarget } from '@/hooks/useDoseForm';
 import { useText } from '@/hooks/useText';
 import { selectBook } from '@/redux/bookSlice';
 import { saveDose } from '@/redux/bookThunks';
@@ -26,6 +26,19 @@ import { BrandField } from './BrandField';
 import { RecipeFields } from './RecipeFields';
 import { Starters } from './Starters';
 
+function SaveButton({ form, onPress }: { form: DoseForm; onPress: () => unknown }) {
+  const t = useText();
+  const { isSubmitting } = useFormState({ control: form.control });
+  return (
+    <Button
+      label={t(commonText.save)}
+      testID="save-dose"
+      disabled={isSubmitting}
+      onPress={onPress}
+    />
+  );
+}
+
 export function DoseFormScreen() {
   const t = useText();
   const dispatch = useAppDispatch();
@@ -33,14 +46,14 @@ export function DoseFormScreen() {
   const target = useLocalSearchParams<DoseTarget>();
   const form = useDoseForm(target);
   const { control } = form;
-  const { isDirty, isSubmitting } = useFormState({ control });
+  const { isDirty } = useFormState({ control });
   const saved = useRef(false);
 
   const book = useAppSelector(selectBook);
   const premium = useAppSelector(selectIsPremium);
   const isNew = target.doseId === undefined;
   const knownType = findType(book, ...useWatch({ control, name: ['brandName', 'typeName'] }));
-  const limit = isNew && !premium && !isSubmitting ? limitInTheWay(book, knownType?.id) : null;
+  const limit = isNew && !premium ? limitInTheWay(book, knownType?.id) : null;
   const community = useSubmitOption(isNew && !knownType);
 
   async function save(draft: DoseDraft) {
@@ -62,14 +75,7 @@ export function DoseFormScreen() {
   return (
     <Page
       title={t(isNew ? newTitle : doseFormText.editDose)}
-      footer={
-        <Button
-          label={t(commonText.save)}
-          testID="save-dose"
-          disabled={isSubmitting}
-          onPress={() => form.handleSubmit(save)()}
-        />
-      }
+      footer={<SaveButton form={form} onPress={() => form.handleSubmit(save)()} />}
     >
       {limit && (
         <Banner testID="limit-reached" text={t(doseFormText[`${limit}Limit`])}>

@@ -34,4 +34,6 @@ export function ChangeCard({ dose }: { dose: Dose }) {
   );
 }
 
-const styles = StyleSheet.create({ words: { flexGrow: 1, flexBasis: 140, paddingVertical: space.xs } });
+const styles = StyleSheet.create({
+  words: { flexGrow: 1, flexBasis: 140, paddingVertical: space.xs },
+});

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import type { Steep } from '@tea/core/steep/steep';
 import { timerText } from '@tea/core/text/messages/timer';
-import { useAppSelector } from '@/hooks/store';
+import { useScreenSelector } from '@/hooks/useScreenSelector';
 import { useSecondsLeft } from '@/hooks/useSteepClock';
 import { useText } from '@/hooks/useText';
 import { selectSteep } from '@/redux/steepSlice';
@@ -16,7 +16,7 @@ import { Touchable } from '../ui/Touchable';
 
 /** Leads from the tabs back to Timer, or to Rate once the tea is ready. */
 export function SteepBar() {
-  const steep = useAppSelector(selectSteep);
+  const steep = useScreenSelector(selectSteep);
   return steep && <Bar steep={steep} />;
 }
 
