@@ -15,6 +15,7 @@ test('tabs follow the address and the browser’s buttons, and keep what was typ
 }) => {
   await onboard(page);
   await addTea(page);
+  await tap(page, 'tab-brew');
   await fill(page, { water: '75x' });
   await tap(page, 'tab-book');
   await expectTab(page, 'book', '/book', 'add-type');
