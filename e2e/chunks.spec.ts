@@ -24,3 +24,18 @@ test('a whole brew needs no code beyond the launch, and other screens load on a 
   await tap(page, 'retry');
   await expect(on(page, 'add-type')).toBeVisible();
 });
+
+// Metro moves whatever two later chunks share into the launch, without a word.
+test('a launch loads neither the server cache, the validator nor the map', async ({ page }) => {
+  await onboard(page);
+  const scripts: Promise<string>[] = [];
+  page.on(
+    'response',
+    (reply) => /\/(index|__common)-\w+\.js$/.test(reply.url()) && scripts.push(reply.text()),
+  );
+  await page.reload();
+  await expect(on(page, 'add-first-tea')).toBeVisible();
+  const code = (await Promise.all(scripts)).join();
+  const marks = ['tea-grams', 'internalSubscriptions', 'ZodError', 'leaflet-container'];
+  expect(marks.filter((mark) => code.includes(mark))).toEqual(['tea-grams']);
+});

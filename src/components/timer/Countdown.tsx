@@ -1,8 +1,8 @@
 import { useWindowDimensions, View } from 'react-native';
 
 import type { Steep } from '@tea/core/steep/steep';
-import { sayTime } from '@tea/core/text/dates';
 import { timerText } from '@tea/core/text/messages/timer';
+import { sayTime } from '@tea/core/text/sayTime';
 import type { Translator } from '@tea/core/text/translator';
 import { useSecondsLeft } from '@/hooks/useSteepClock';
 import { useText } from '@/hooks/useText';

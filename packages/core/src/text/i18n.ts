@@ -1,5 +1,6 @@
 import { I18n } from 'i18n-js';
-import { ar } from 'make-plural/cardinals';
+// The module and version that i18n-js loads, or a launch would load every language's rules twice.
+import { ar } from 'make-plural';
 
 import { inDigits, type DigitSet } from './digits';
 import { isolate } from './direction';

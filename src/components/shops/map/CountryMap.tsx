@@ -1,6 +1,7 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { lazyChunk } from '@/hooks/lazyChunk';
+import { useConfigQuery } from '@/redux/api';
 import { ChunkState } from '../../common/ChunkState';
 import { makeStyles, radius } from '../../ui/theme';
 import type { MapProps } from './types';
@@ -11,9 +12,14 @@ const useCanvas = lazyChunk(() => import('./MapCanvas'));
 export function CountryMap(props: MapProps) {
   const styles = useStyles();
   const { chunk, failed, retry } = useCanvas();
+  const tiles = useConfigQuery(undefined, { skip: Platform.OS !== 'web' }).data?.tiles;
   return (
     <View testID="map" style={styles.frame}>
-      {chunk ? <chunk.MapCanvas {...props} /> : <ChunkState failed={failed} onRetry={retry} />}
+      {chunk ? (
+        <chunk.MapCanvas {...props} tiles={tiles} />
+      ) : (
+        <ChunkState failed={failed} onRetry={retry} />
+      )}
     </View>
   );
 }

@@ -10,7 +10,7 @@ import { mapText } from '@tea/core/text/messages/map';
 import { useText } from '@/hooks/useText';
 import { EmptyState } from '../../ui/EmptyState';
 import { PinMark } from './PinMark';
-import type { MapProps } from './types';
+import type { CanvasProps } from './types';
 
 const WHOLE_COUNTRY: Region = {
   latitude: (COUNTRY_BOUNDS.lat.min + COUNTRY_BOUNDS.lat.max) / 2,
@@ -26,7 +26,7 @@ const around = (middle: number, span: number) => ({
   max: middle + span / 2,
 });
 
-export function MapCanvas({ pins, onViewChange, onPick }: MapProps) {
+export function MapCanvas({ pins, onViewChange, onPick }: CanvasProps) {
   const t = useText();
   const map = useRef<MapView>(null);
   const shown = useRef(WHOLE_COUNTRY);

@@ -9,24 +9,22 @@ import outline from 'world-countries/data/are.geo.json';
 import { joinNames } from '@tea/core/text/direction';
 import { mapText } from '@tea/core/text/messages/map';
 import { useText } from '@/hooks/useText';
-import { useConfigQuery } from '@/redux/api';
 import { IconButton } from '../../ui/IconButton';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { makeStyles, space, useColors } from '../../ui/theme';
 import { LeafletPin } from './LeafletPin';
-import type { MapProps } from './types';
+import type { CanvasProps } from './types';
 import { useLeafletMap } from './useLeafletMap';
 
 const OUTLINE_CREDIT = 'mledoze/countries, ODbL';
 const CANVAS = { position: 'absolute', inset: 0, zIndex: 0, background: 'none' } as const;
 
-export function MapCanvas({ pins, ...events }: MapProps) {
+export function MapCanvas({ pins, tiles, ...events }: CanvasProps) {
   const t = useText();
   const styles = useStyles();
   const colors = useColors();
   const [map, mount] = useLeafletMap(events);
-  const tiles = useConfigQuery().data?.tiles;
 
   useEffect(() => {
     if (!map) return;

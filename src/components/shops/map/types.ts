@@ -16,3 +16,6 @@ export type MapProps = {
   onViewChange?: (view: Bounds) => void;
   onPick?: (point: Point) => void;
 };
+
+/** Only browsers need `tiles`: a phone's map brings its own. */
+export type CanvasProps = MapProps & { tiles?: { url: string; attribution: string } | null };
