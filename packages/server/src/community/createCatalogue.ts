@@ -46,7 +46,7 @@ const typeFields = {
 const isAfterCursor = ({ nameKey }: Named) => gt(nameKey, sql.placeholder('afterKey'));
 
 const holdsWords = ({ searchText }: Named) =>
-  sql`${searchText} like all(${sql.placeholder('patterns')})`;
+  sql`${searchText} like all((select ${sql.placeholder('patterns')}::text[])::text[])`;
 
 function queryValues({ q = '', cursor }: NameQuery) {
   const words = searchWords(q).filter(Boolean);
@@ -59,16 +59,19 @@ function queryValues({ q = '', cursor }: NameQuery) {
 
 /** Brands, types and doses as one viewer may see them. Each answer is one prepared query. */
 export function createCatalogue(db: Db) {
-  const brandsThat = (match?: SQL) =>
+  const brandsThat = (match: SQL) =>
     db
       .select(namedFields(brands))
       .from(brands)
-      .where(and(match, isAfterCursor(brands), isBrandVisible))
+      .where(and(match, isBrandVisible))
       .orderBy(brands.nameKey)
       .limit(PAGE_LIMIT);
-  const brandList = brandsThat().prepare('community_brands');
+  const brandList = brandsThat(isAfterCursor(brands)).prepare('community_brands');
+  // Subqueries hide the values from the planner, which then keeps one plan instead of planning each
+  // search. Without `is true`, that plan would also read the whole index of names.
   const brandSearch = brandsThat(
-    sql`${brands.grams} @> ${sql.placeholder('grams')} and ${holdsWords(brands)}`,
+    sql`${brands.grams} @> (select ${sql.placeholder('grams')}::text[]) and ${holdsWords(brands)}
+      and (${brands.nameKey} > (select ${sql.placeholder('afterKey')}::text)) is true`,
   ).prepare('community_brand_search');
 
   const oneBrand = db
