@@ -1,19 +1,36 @@
-import { and, eq, sql, type Column } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import { parentIdOf, type SyncRecord } from '@tea/core/sync/syncRecord';
 import type { Db } from '../database/database';
 import { syncRecords } from './schema';
 
+type Stored = SyncRecord & { restampedFrom: number[] | null };
+
 /** One array parameter, since a family may have more members than a statement has parameters. */
-export async function loadRecords(tx: Db, userId: string, column: Column, ids: string[]) {
-  if (ids.length === 0) return [];
+const arrayOf = (ids: string[]) => sql`${sql.param([...new Set(ids)])}::uuid[]`;
+
+function recordsThat(tx: Db, userId: string, match: SQL) {
   const { kind, record, restampedFrom } = syncRecords;
-  const rows = await tx
+  return tx
     .select({ kind, record, restampedFrom })
     .from(syncRecords)
-    .where(and(eq(syncRecords.userId, userId), sql`${column} = any(${sql.param(ids)}::uuid[])`));
-  return rows as (SyncRecord & { restampedFrom: number[] | null })[];
+    .where(and(eq(syncRecords.userId, userId), match));
 }
+
+/** A look-up for each id. Given a list, the planner would scan all of a new account. */
+export async function loadRecords(tx: Db, userId: string, ids: string[]) {
+  const held = recordsThat(tx, userId, sql`${syncRecords.id} = wanted`)
+    .limit(1)
+    .as('held');
+  const rows = await tx
+    .select({ kind: held.kind, record: held.record, restampedFrom: held.restampedFrom })
+    .from(sql`unnest(${arrayOf(ids)}) as wanted`)
+    .crossJoinLateral(held);
+  return rows as Stored[];
+}
+
+const loadChildren = async (tx: Db, userId: string, ids: string[]) =>
+  (await recordsThat(tx, userId, sql`${syncRecords.parentId} = any(${arrayOf(ids)})`)) as Stored[];
 
 const GENERATIONS = 2;
 
@@ -24,18 +41,19 @@ export async function loadRelatives(
   entries: SyncRecord[],
   byId: Map<string, SyncRecord>,
 ) {
-  async function walk(column: Column, linkOf: (entry: SyncRecord) => string | null) {
+  async function walk(load: typeof loadRecords, linkOf: (entry: SyncRecord) => string | null) {
     let generation = entries;
     for (let step = 0; step < GENERATIONS; step += 1) {
       const links = generation.map(linkOf).filter((id) => id !== null);
-      generation = await loadRecords(tx, userId, column, links);
+      if (links.length === 0) return;
+      generation = await load(tx, userId, links);
       for (const entry of generation) {
         if (!byId.has(entry.record.id)) byId.set(entry.record.id, entry);
       }
     }
   }
-  await walk(syncRecords.id, parentIdOf);
-  await walk(syncRecords.parentId, ({ kind, record }) =>
+  await walk(loadRecords, parentIdOf);
+  await walk(loadChildren, ({ kind, record }) =>
     kind === 'brands' || kind === 'types' ? record.id : null,
   );
 }

@@ -81,7 +81,7 @@ export function pushRecords(db: Db, userId: string, sent: (SyncRecord | null)[])
 
   return db.transaction(async (tx) => {
     const lastVersion = await lockCounter(tx, userId);
-    const stored = await loadRecords(tx, userId, syncRecords.id, ids);
+    const stored = await loadRecords(tx, userId, ids);
     const byId = new Map<string, SyncRecord>(stored.map((row) => [row.record.id, row]));
     const restamps: Restamps = new Map(stored.map((row) => [row.record.id, row.restampedFrom]));
     const changed = new Map<string, SyncRecord>();

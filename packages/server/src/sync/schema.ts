@@ -15,6 +15,12 @@ export const syncCounters = pgTable('sync_counters', {
   version: bigint({ mode: 'number' }).notNull(),
 });
 
+/**
+ * Always true, it keeps that index for the queries that name it. A new account looks empty to the
+ * planner, which would otherwise scan the account through it for each batch of a push.
+ */
+export const BY_VERSION_INDEX = sql`version > 0`;
+
 export const syncRecords = pgTable(
   'sync_records',
   {
@@ -30,7 +36,7 @@ export const syncRecords = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),
-    index().on(table.userId, table.version),
+    index().on(table.userId, table.version).where(BY_VERSION_INDEX),
     index()
       .on(table.userId, table.parentId)
       .where(sql`parent_id is not null`),

@@ -5,7 +5,7 @@ import { syncRoutes } from '@tea/core/api/sync';
 import type { SyncRecord } from '@tea/core/sync/syncRecord';
 import { routesOf } from '../http/routesOf';
 import { pushRecords } from './pushRecords';
-import { syncRecords } from './schema';
+import { BY_VERSION_INDEX, syncRecords } from './schema';
 
 const PULL_PAGE_RECORDS = 1000;
 
@@ -17,7 +17,13 @@ export async function syncApi(app: FastifyInstance) {
   const changesSince = db
     .select({ version, kind, record })
     .from(syncRecords)
-    .where(and(eq(userId, sql.placeholder('userId')), gt(version, sql.placeholder('since'))))
+    .where(
+      and(
+        eq(userId, sql.placeholder('userId')),
+        gt(version, sql.placeholder('since')),
+        BY_VERSION_INDEX,
+      ),
+    )
     .orderBy(version)
     .limit(PULL_PAGE_RECORDS)
     .prepare('changes_since');
