@@ -36,6 +36,6 @@ test('a launch loads neither the server cache, the validator nor the map', async
   await page.reload();
   await expect(on(page, 'add-first-tea')).toBeVisible();
   const code = (await Promise.all(scripts)).join();
-  const marks = ['tea-grams', 'internalSubscriptions', 'ZodError', 'leaflet-container'];
-  expect(marks.filter((mark) => code.includes(mark))).toEqual(['tea-grams']);
+  const marks = ['start-brew', 'internalSubscriptions', 'ZodError', 'leaflet-container'];
+  expect(marks.filter((mark) => code.includes(mark))).toEqual(['start-brew']);
 });
