@@ -30,16 +30,12 @@ export function useRating({ id: brewId, forGuests }: Brew) {
     void dispatch(silenceSteep());
   }
 
-  function onSaved() {
-    dispatch(informed(rateText.saved));
-    leave();
-  }
-
   async function save(next: Recipe, replacesEdit = false) {
     setSaving(true);
-    const outcome = await dispatch(saveRating({ brewId, verdict, next, replacesEdit }, onSaved));
+    const outcome = await dispatch(saveRating({ brewId, verdict, next, replacesEdit }, leave));
     setSaving(false);
     setHeldBack(outcome === 'editInTheWay' ? next : undefined);
+    if (outcome === 'saved') dispatch(informed(rateText.saved));
     if (outcome === 'alreadyRated') leave();
   }
 

@@ -10,6 +10,14 @@ import { fill, renderApp, tap } from '../testing/renderApp';
 const expectTeaGrams = (grams) =>
   waitFor(() => expect(screen.getByTestId('tea-grams')).toHaveTextContent(grams));
 
+async function brewAndChooseHeavy() {
+  await prepareDevice();
+  await renderApp();
+  await tap('start-brew', 'finish');
+  await screen.findByTestId('save-rating', {}, { timeout: 5000 });
+  await tap('chip-heavy');
+}
+
 test('acceptance 5: a whole brew rated "heavy" leaves 9.5 g/L and one entry, also after a relaunch', async () => {
   await renderApp();
   await tap('onboarding-next', 'onboarding-next', 'add-first-tea');
@@ -35,11 +43,7 @@ test('acceptance 5: a whole brew rated "heavy" leaves 9.5 g/L and one entry, als
 
 test('Save is greyed while it stores, and after a failure works again with the same answers', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
-  await prepareDevice();
-  await renderApp();
-  await tap('start-brew', 'finish');
-  await screen.findByTestId('save-rating', {}, { timeout: 5000 });
-  await tap('chip-heavy');
+  await brewAndChooseHeavy();
   let fail;
   const slowWrite = new Promise((_, reject) => (fail = reject));
   jest.spyOn(await openDatabaseAsync(DATABASE_NAME), 'runAsync').mockReturnValueOnce(slowWrite);
@@ -52,4 +56,15 @@ test('Save is greyed while it stores, and after a failure works again with the s
   await screen.findByTestId('notice');
   await tap('save-rating');
   await expectTeaGrams('9.5');
+});
+
+test('a brew that was rated meanwhile closes without saying that this rating was saved', async () => {
+  await brewAndChooseHeavy();
+  const file = await openDatabaseAsync(DATABASE_NAME);
+  await file.execAsync(`UPDATE brews SET ratings = '["light"]', awaitsRating = 0`);
+
+  await tap('save-rating');
+  await expectTeaGrams('10');
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  expect(screen.queryByTestId('notice')).not.toBeOnTheScreen();
 });
