@@ -5,6 +5,8 @@ import { space } from './theme';
 
 type Props = ViewProps & { gap?: keyof typeof space; grow?: boolean };
 
+// None is built on another: a screen has dozens, and each extra layer is one more render.
+
 export function Column({ gap = 'md', grow, style, ...props }: Props) {
   return <View {...props} style={[gaps[gap], grow && styles.grow, style]} />;
 }
